@@ -1,0 +1,3 @@
+export * from './advancement';
+export * from './generation';
+export * from './structure';

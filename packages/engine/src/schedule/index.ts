@@ -1,0 +1,3 @@
+export * from './conflicts';
+export * from './match-dates';
+export * from './planner';
