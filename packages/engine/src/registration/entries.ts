@@ -108,6 +108,10 @@ export function updateEntry(
   };
 }
 
+export function hasPayment({ feeCents, paymentStatus }: Entry): boolean {
+  return feeCents > 0 && (paymentStatus === 'paid' || paymentStatus === 'awaiting_confirmation');
+}
+
 export function isInDraw(entry: Entry, championship: Championship): boolean {
   return entry.approval === 'approved' && isDrawn(championship);
 }
@@ -119,9 +123,7 @@ export function isInDraw(entry: Entry, championship: Championship): boolean {
 export function withdrawEntry(entry: Entry, championship: Championship): Entry | null {
   if (isInDraw(entry, championship))
     throw new DomainError('team_in_draw', { championshipName: championship.name });
-  const hasPayment =
-    entry.paymentStatus === 'paid' || entry.paymentStatus === 'awaiting_confirmation';
-  return hasPayment && entry.feeCents > 0 ? { ...entry, approval: 'rejected', reason: null } : null;
+  return hasPayment(entry) ? { ...entry, approval: 'rejected', reason: null } : null;
 }
 
 export function isWithdrawn({ approval, reason }: Entry): boolean {

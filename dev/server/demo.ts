@@ -1,0 +1,3 @@
+import { startExpo } from './start-expo';
+
+startExpo();

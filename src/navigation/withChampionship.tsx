@@ -1,0 +1,52 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ChampionshipView } from '@vilacopa/engine/model';
+import { memo, useEffect, type ComponentType, type ReactNode } from 'react';
+import { PendingScreen, UnavailableScreen } from '@/components/layout/PendingState';
+import { useChampionshipView } from '@/queries/view';
+import { useCurrentUser, useRuntime } from '@/runtime/context';
+
+export interface ViewProps {
+  view: ChampionshipView;
+}
+
+const UpdateGate = memo(
+  function UpdateGate({ children }: { isFocused: boolean; children: ReactNode }) {
+    return children;
+  },
+  (_, next) => !next.isFocused,
+);
+
+/** Skips prop updates while the screen or tab is hidden, so a goal renders only what is visible. */
+export function UpdateWhenFocused({ children }: { children: ReactNode }) {
+  return <UpdateGate isFocused={useIsFocused()}>{children}</UpdateGate>;
+}
+
+/** Builds a screen that loads the route's championship and passes it, with the route's params, to `Content`. */
+export function withChampionship<Params extends object>(
+  Content: ComponentType<ViewProps & Params>,
+  { isOwnerOnly = false } = {},
+) {
+  return function ChampionshipScreen({
+    route: { params },
+  }: {
+    route: { params: Omit<Params, 'view'> & { code: string } };
+  }) {
+    const { preferences } = useRuntime();
+    const { data: view, ...state } = useChampionshipView(params.code);
+    const user = useCurrentUser();
+
+    // Someone who arrived by a link goes Back to Home, not to the sign-in screen.
+    useEffect(() => {
+      if (!user) preferences.setState({ isVisitor: true });
+    }, [user, preferences]);
+
+    if (view === undefined) return <PendingScreen state={state} />;
+    if (view === null) return <UnavailableScreen reason="championship" />;
+    if (isOwnerOnly && view.ownerId !== user?.id) return <UnavailableScreen reason="notOwner" />;
+    return (
+      <UpdateWhenFocused>
+        <Content key={view.id} {...(params as Params)} view={view} />
+      </UpdateWhenFocused>
+    );
+  };
+}

@@ -1,0 +1,54 @@
+import { finishMatchSchema } from '@vilacopa/contract/schemas';
+import { SIDES } from '@vilacopa/engine/result';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button, Notice } from '@/components/kit';
+import { Sheet, withPortal } from '@/components/kit/Sheet';
+import { FormTextField } from '@/forms/FormFields';
+import { useSchemaForm } from '@/forms/useSchemaForm';
+import { describeMatch, getTeamName } from '@/i18n/football';
+import { useSubmitAction } from '@/queries/match-commands';
+import type { MatchSheetProps } from './match-props';
+
+const penaltyTextSchema = z
+  .string()
+  .trim()
+  .transform((text): number | null | undefined => (text === '' ? null : Number(text)))
+  .pipe(finishMatchSchema.shape.homePens);
+
+const penaltiesFormSchema = z.object({ homePens: penaltyTextSchema, awayPens: penaltyTextSchema });
+
+export const PenaltiesSheet = withPortal(function PenaltiesSheet({
+  view,
+  match,
+  onClose,
+}: MatchSheetProps) {
+  const { t } = useTranslation();
+  const submitAction = useSubmitAction(view.code, match.id);
+  const { control, submitForm, isDirty } = useSchemaForm(
+    penaltiesFormSchema,
+    { homePens: '', awayPens: '' },
+    (penalties) => submitAction({ kind: 'finishMatch', ...penalties }),
+  );
+  return (
+    <Sheet
+      title={t('match.penalties')}
+      subtitle={describeMatch(view, match)}
+      isDirty={isDirty}
+      onClose={onClose}
+    >
+      <Notice message={t('pad.penaltiesExplanation')} />
+      {SIDES.map((side) => (
+        <FormTextField
+          key={side}
+          control={control}
+          name={`${side}Pens`}
+          label={getTeamName(view, match[`${side}TeamId`])}
+          inputMode="numeric"
+          maxLength={2}
+        />
+      ))}
+      <Button icon="whistle" label={t('command.finishMatch')} onPress={submitForm} />
+    </Sheet>
+  );
+});

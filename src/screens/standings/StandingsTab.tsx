@@ -1,0 +1,76 @@
+import type { StandingsMode } from '@vilacopa/engine/standings';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Caption, ChipGroup, Column, EmptyState, Notice, Row } from '@/components/kit';
+import { SCROLL_PROPS } from '@/components/layout/Screen';
+import type { ViewProps } from '@/navigation/withChampionship';
+import { colors, sizes, spacing } from '@/theme/tokens';
+import { GroupCard } from './GroupCard';
+
+const MODES: StandingsMode[] = ['official', 'live'];
+const MIN_TWO_COLUMN_WIDTH = 1000;
+
+export function StandingsTab({ view }: ViewProps) {
+  const { t } = useTranslation();
+  const isWide = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
+  const [mode, setMode] = useState<StandingsMode>('official');
+  const hasLiveMatch = view.matches.some(
+    ({ stage, status }) => stage === 'group' && status === 'in_progress',
+  );
+  if (!hasLiveMatch && mode === 'live') setMode('official');
+
+  const header = (
+    <Column>
+      <Row wrap style={styles.toolbar}>
+        {hasLiveMatch && (
+          <ChipGroup
+            label={t('tab.Standings')}
+            options={MODES}
+            value={mode}
+            getLabel={(option) => t(`standings.${option}`)}
+            onChange={setMode}
+          />
+        )}
+        <Row gap="xs">
+          <View style={styles.legendMark} />
+          <Caption>{t('standings.legend')}</Caption>
+        </Row>
+      </Row>
+      {mode === 'live' && <Notice tone="live" message={t('standings.liveExplanation')} />}
+    </Column>
+  );
+
+  return (
+    <FlatList
+      key={String(isWide)}
+      {...SCROLL_PROPS}
+      contentContainerStyle={[SCROLL_PROPS.contentContainerStyle, isWide && styles.wide]}
+      numColumns={isWide ? 2 : 1}
+      columnWrapperStyle={isWide ? styles.columns : undefined}
+      initialNumToRender={2}
+      maxToRenderPerBatch={1}
+      data={view.groups}
+      ListHeaderComponent={view.groups.length > 0 ? header : null}
+      ListEmptyComponent={
+        <EmptyState
+          icon="standings"
+          title={t('standings.emptyTitle')}
+          message={t('standings.emptyMessage')}
+        />
+      }
+      renderItem={({ item }) => (
+        <Column grow={isWide}>
+          <GroupCard view={view} group={item} mode={mode} />
+        </Column>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { justifyContent: 'space-between' },
+  legendMark: { width: 3, height: 14, backgroundColor: colors.success },
+  wide: { maxWidth: sizes.wideContentWidth },
+  columns: { gap: spacing.md },
+});

@@ -1,0 +1,4 @@
+/** The web build is served by the API's own server. */
+export function getServerUrl(): string {
+  return window.location.origin;
+}
