@@ -1,8 +1,20 @@
 import { readFile } from 'node:fs/promises';
+import { transformFile } from '@swc/core';
 import { build } from 'esbuild';
-import swc from 'unplugin-swc';
 
-const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
+const readJson = async (file) => JSON.parse(await readFile(file, 'utf8'));
+const { dependencies } = await readJson('package.json');
+const { jsc } = await readJson('../.swcrc');
+
+// Nest's dependency injection needs decorator metadata, which esbuild does not emit.
+const swcPlugin = {
+  name: 'swc',
+  setup({ onLoad }) {
+    onLoad({ filter: /\.ts$/ }, async ({ path }) => ({
+      contents: (await transformFile(path, { jsc, swcrc: false, sourceMaps: 'inline' })).code,
+    }));
+  },
+};
 
 await build({
   entryPoints: ['src/main.ts'],
@@ -13,6 +25,5 @@ await build({
   sourcemap: true,
   // The workspaces are TypeScript source, so they are inlined.
   external: Object.keys(dependencies).filter((name) => !name.startsWith('@vilacopa/')),
-  // Nest's dependency injection needs decorator metadata, which esbuild does not emit.
-  plugins: [swc.esbuild({ module: { type: 'es6' } })],
+  plugins: [swcPlugin],
 });

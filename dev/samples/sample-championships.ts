@@ -101,7 +101,7 @@ async function createRegistrationSample({ organiser, manager, league }: Accounts
   }
 }
 
-async function createLiveSample({ organiser, manager, player, league }: Accounts): Promise<void> {
+async function createLiveSample({ organiser, manager, player }: Accounts): Promise<void> {
   const driver = await createOpenChampionship(organiser, {
     name: 'Copa da Vila',
     startDate: getDateFromToday(-14),

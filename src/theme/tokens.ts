@@ -57,7 +57,7 @@ export const textVariants = {
   strong: { fontFamily: fontFamilies.bold, fontSize: 14, lineHeight: 19 },
   body: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fontFamilies.regular, fontSize: 12, lineHeight: 17 },
-  captionStrong: { fontFamily: fontFamilies.bold, fontSize: 12, lineHeight: 16 },
+  captionStrong: { fontFamily: fontFamilies.bold, fontSize: 12, lineHeight: 17 },
   overline: {
     fontFamily: fontFamilies.bold,
     fontSize: 12,

@@ -1,9 +1,14 @@
 import { createMemoryScenarios } from './memory-scenarios';
-import { setUpTestServer } from './test-server';
+import { startIsolatedServerProcess } from './server-process';
 
-/** Runs one contract suite against the server and against the in-memory store. */
+/** Runs one contract suite against the server's production build and against the in-memory store. */
 export function describeBackends(defineTests) {
-  describe('server', () => defineTests(setUpTestServer()));
+  describe('server', () => {
+    const server = {};
+    beforeAll(async () => Object.assign(server, await startIsolatedServerProcess()));
+    afterAll(() => server.stop());
+    defineTests(server);
+  });
   describe('in-memory store', () => defineTests(createMemoryScenarios()));
 }
 

@@ -30,10 +30,17 @@ export function EventIcon({ type, size = 20 }: { type: EventType; size?: number 
   );
 }
 
-/** Renders nothing for a count of zero. */
-export function EventCount({ type, count }: { type: EventType; count: number }) {
+export function EventCount({
+  type,
+  count,
+  showsZero,
+}: {
+  type: EventType;
+  count: number;
+  showsZero?: boolean;
+}) {
   const { t } = useTranslation();
-  if (count === 0) return null;
+  if (count === 0 && !showsZero) return null;
   return (
     <Row gap="xs" accessible role="img" aria-label={`${t(`event.${type}`)}: ${count}`}>
       <EventIcon type={type} size={16} />
@@ -46,16 +53,18 @@ export function EventTotals({
   goals = 0,
   yellow,
   red,
+  showsZero,
 }: {
   goals?: number;
   yellow: number;
   red: number;
+  showsZero?: boolean;
 }) {
   return (
     <Row>
-      <EventCount type="goal" count={goals} />
-      <EventCount type="yellow" count={yellow} />
-      <EventCount type="red" count={red} />
+      <EventCount type="goal" count={goals} showsZero={showsZero} />
+      <EventCount type="yellow" count={yellow} showsZero={showsZero} />
+      <EventCount type="red" count={red} showsZero={showsZero} />
     </Row>
   );
 }

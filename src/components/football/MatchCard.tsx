@@ -49,7 +49,11 @@ export function TeamLines({ match, isCompact, ...sides }: FixtureProps & { isCom
         : 'text';
     const penalties = match?.[`${side}Pens`] ?? null;
     return (
-      <Row key={side} gap={isCompact ? 'xs' : 'sm'} style={styles.teamLine}>
+      <Row
+        key={side}
+        gap={isCompact ? 'xs' : 'sm'}
+        style={isCompact ? styles.compactLine : styles.teamLine}
+      >
         <Crest team={team} size={isCompact ? 20 : 26} />
         <Text grow variant={isCompact ? 'captionStrong' : 'strong'} color={color}>
           {team?.name ?? sides[`${side}Placeholder`]}
@@ -118,4 +122,5 @@ export function MatchCard({
 const styles = StyleSheet.create({
   card: { gap: 2, paddingVertical: 12 },
   teamLine: { minHeight: 32 },
+  compactLine: { minHeight: 26 },
 });

@@ -60,7 +60,7 @@ export function Scoreboard({
           />
         ))}
       </Row>
-      <Row gap="xs" style={styles.body}>
+      <Row style={styles.body}>
         <TeamColumn team={home} match={match} />
         <Column gap="none" style={styles.centered}>
           <MatchBadge match={match} halfMinutes={competition.halfMinutes} />

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii, spacing } from '@/theme/tokens';
+import { colors, radii } from '@/theme/tokens';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -59,7 +59,7 @@ export function ChipGroup<Value extends string | number | boolean | null>({
 const styles = StyleSheet.create({
   chip: {
     maxWidth: '100%',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 12,
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.borderStrong,

@@ -124,6 +124,8 @@ export function Sheet({
             backgroundComponent={null}
             handleComponent={SheetHandle}
             footerComponent={footer ? SheetFooter : undefined}
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             enablePanDownToClose={!isDirty}
             keyboardBlurBehavior="restore"
             maxDynamicContentSize={height - insets.top - spacing.xxl}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -27,6 +28,9 @@ function SignInFlow({ onContinueAsVisitor }: { onContinueAsVisitor?: () => void 
   const user = useCurrentUser();
   const isExpired = useStore(session.store, (state) => state.isExpired);
   const [isFormOpen, setIsFormOpen] = useState(false);
+  // Several gates can be in the stack; a hidden one must not take the keyboard or the Back button.
+  const isFocused = useIsFocused();
+  if (!isFocused) return null;
   if (isFormOpen || user) return <SignInForm onCancel={() => setIsFormOpen(false)} />;
 
   const continueAsVisitor = () => {

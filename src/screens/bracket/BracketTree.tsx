@@ -113,5 +113,5 @@ const styles = StyleSheet.create({
   away: { top: 0, borderBottomWidth: 2, borderBottomRightRadius: radii.md },
   parentEdge: { width: CONNECTOR_WIDTH / 2, borderTopWidth: 2, borderColor: colors.borderStrong },
   winnerEdge: { borderColor: colors.warning },
-  card: { gap: 0, padding: spacing.sm, marginVertical: spacing.xs },
+  card: { gap: spacing.xs, padding: spacing.sm, marginVertical: spacing.xs },
 });

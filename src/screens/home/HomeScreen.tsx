@@ -65,8 +65,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         </Row>
       }
     >
-      <Row style={styles.searchBox}>
-        <Icon name="search" color={colors.textMuted} />
+      <Row gap="none">
         <BareInput
           aria-label={t('home.search')}
           placeholder={t('home.search')}
@@ -77,6 +76,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           onChangeText={setSearchText}
           style={styles.searchInput}
         />
+        <View style={styles.searchIcon}>
+          <Icon name="search" color={colors.textMuted} />
+        </View>
         {searchText !== '' && (
           <IconButton
             icon="close"
@@ -97,12 +99,16 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
 
 const styles = StyleSheet.create({
   mark: { marginHorizontal: 12 },
-  searchBox: {
-    paddingLeft: 12,
+  searchInput: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.control,
+    paddingLeft: 42,
+    paddingRight: 12,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.md,
     backgroundColor: colors.surface,
   },
-  searchInput: { flex: 1, minWidth: 0, minHeight: sizes.control, paddingHorizontal: 4 },
+  searchIcon: { position: 'absolute', left: 12, pointerEvents: 'none' },
 });

@@ -5,7 +5,7 @@ import { getTeam } from '@vilacopa/engine/view';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Crest } from '@/components/football/Crest';
-import { Button, Row, showToast } from '@/components/kit';
+import { Button, showToast } from '@/components/kit';
 import { Sheet, withPortal } from '@/components/kit/Sheet';
 import { useRecordAction } from '@/queries/match-commands';
 import type { MatchSheetProps } from './match-props';

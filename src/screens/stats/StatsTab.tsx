@@ -39,7 +39,7 @@ function MyPlayerCards({ view, onSelectPlayer }: PlayerCardProps) {
           subtitle={discipline ? t(`discipline.${discipline}`) : team.name}
           onPress={() => onSelectPlayer(id)}
         >
-          <EventTotals {...getPlayerTotals(view.stats, id)} />
+          <EventTotals {...getPlayerTotals(view.stats, id)} showsZero />
         </HighlightCard>
       );
     });
