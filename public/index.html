@@ -21,6 +21,26 @@
         display: flex;
         height: 100%;
       }
+      #placeholder {
+        margin: auto;
+        padding: 16px;
+        font:
+          14px system-ui,
+          sans-serif;
+        text-align: center;
+        overflow-wrap: anywhere;
+        accent-color: #4361ee;
+      }
+      #placeholder p {
+        color: #a0a0b8;
+      }
+      #placeholder h2 {
+        padding: 16px;
+        border: 1px solid #f72585;
+        border-radius: 12px;
+        background: #252540;
+        font-size: 16px;
+      }
     </style>
   </head>
   <body>

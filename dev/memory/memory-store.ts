@@ -60,7 +60,7 @@ export function toPublicPlayer({ userId, ...player }: ManagedPlayer): Player {
   return player;
 }
 
-/** The tables of the in-memory backend. Like the server, it delegates every rule to the engine. */
+/** The tables of the in-memory backend. Like the server, it leaves the football rules to the engine. */
 export class MemoryStore {
   readonly users = new Map<string, User>();
   readonly userIdByToken = new Map<string, string>();

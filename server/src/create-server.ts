@@ -67,7 +67,7 @@ export async function createServer({
     app.enableCors({
       origin: settings.CORS_ORIGINS,
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-      exposedHeaders: ['Date'],
+
       maxAge: 7200,
     });
   }

@@ -4,7 +4,7 @@ import { createServer } from './create-server';
 import { createSmtpMailer } from './mail/smtp-mailer';
 import { WEB_BUILD_DIRECTORY } from './paths';
 
-// Lets a crowd reconnect at once without the kernel dropping connections.
+// Lets thousands of clients reconnect at once without the kernel dropping connections.
 const CONNECTION_BACKLOG = 8192;
 
 async function startServer(): Promise<void> {

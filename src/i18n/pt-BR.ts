@@ -67,12 +67,17 @@ export const ptBR: typeof en = {
     stoppedExplanation: 'O envio parou até você resolver este.',
     waiting: 'Na fila',
     sendNow: 'Enviar agora',
-    fix: 'Corrigir lance',
-    fixWith: '{{action}} e enviar',
-    removeAnyway: 'Remover este lance mesmo assim',
     discardTitle: 'Descartar este lance?',
     storageFailed:
       'O celular não conseguiu guardar o lance. Deixe o app aberto até ele ser enviado.',
+  },
+  rejectionFix: {
+    startFirst: 'Iniciar o jogo e enviar',
+    reopenFirst: 'Reabrir, enviar e encerrar de novo',
+    removeInstead: 'Remover este lance mesmo assim',
+    omitPenalties: 'Encerrar sem pênaltis',
+    enterPenalties: 'Informar os pênaltis',
+    editEvent: 'Corrigir lance',
   },
   share: {
     link: 'Compartilhar link',

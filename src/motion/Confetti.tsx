@@ -1,10 +1,28 @@
-import { useEffect, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { memo, useEffect, useState } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+import { Circle, Svg } from 'react-native-svg';
 import { colors } from '@/theme/tokens';
 import { createTiming } from './reduced-motion';
 
-const PARTICLE_COUNT = 14;
-const DURATION_MS = 900;
+const DIAMETER = 320;
+const DURATION_MS = 800;
+
+// Each dash of a ring is one particle, so the entire burst is a single animated view.
+const Particles = memo(function Particles({ color }: { color: string }) {
+  return (
+    <Svg
+      width={DIAMETER}
+      height={DIAMETER}
+      viewBox="-160 -160 320 320"
+      fill="none"
+      strokeWidth={14}
+    >
+      <Circle r={150} stroke={color} strokeDasharray="7 36" />
+      <Circle r={112} stroke={colors.warning} strokeDasharray="6 44" />
+      <Circle r={74} stroke={colors.text} strokeDasharray="5 41" />
+    </Svg>
+  );
+});
 
 /** Plays one burst from the centre of its parent when mounted. */
 export function Confetti({ color }: { color: string }) {
@@ -15,36 +33,23 @@ export function Confetti({ color }: { color: string }) {
     return () => animation.stop();
   }, [progress]);
 
-  const interpolateTo = (endValue: number) =>
-    progress.interpolate({ inputRange: [0, 1], outputRange: [0, endValue] });
-  const opacity = progress.interpolate({
-    inputRange: [0, 0.05, 0.7, 1],
-    outputRange: [0, 1, 1, 0],
-  });
-  const particleColors = [color, colors.warning, colors.text];
+  const opacity = progress.interpolate({ inputRange: [0, 0.7, 1], outputRange: [1, 1, 0] });
   return (
-    <View style={styles.origin}>
-      {Array.from({ length: PARTICLE_COUNT }, (_, index) => {
-        const angle = (2 * Math.PI * index) / PARTICLE_COUNT;
-        const transform = [
-          { rotate: `${angle}rad` },
-          { translateX: interpolateTo(index % 2 === 0 ? 160 : 90) },
-        ];
-        return (
-          <Animated.View
-            key={index}
-            style={[
-              styles.particle,
-              { backgroundColor: particleColors[index % 3], opacity, transform },
-            ]}
-          />
-        );
-      })}
-    </View>
+    <Animated.View
+      aria-hidden
+      style={[styles.burst, { opacity, transform: [{ scale: progress }] }]}
+    >
+      <Particles color={color} />
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  origin: { position: 'absolute', left: '50%', top: '50%', pointerEvents: 'none' },
-  particle: { position: 'absolute', width: 12, height: 6, borderRadius: 2 },
+  burst: {
+    position: 'absolute',
+    left: '50%',
+    top: '50%',
+    margin: -DIAMETER / 2,
+    pointerEvents: 'none',
+  },
 });

@@ -18,6 +18,7 @@ import { DashboardScreen } from '@/screens/championship/DashboardScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { MatchScreen } from '@/screens/match/MatchScreen';
 import { colors } from '@/theme/tokens';
+import { DeferWhenHidden } from './DeferWhenHidden';
 import { deferComponent, usePreloadedModule } from './deferred';
 import { createLinking } from './linking';
 import type { RootStackParams } from './types';
@@ -87,7 +88,8 @@ export function RootNavigator() {
       onReady={() => setIsReady(true)}
     >
       <PortalProvider>
-        <View aria-hidden={isHiddenBySheet} style={styles.screens}>
+        {/* If Android flattened this view, toggling `aria-hidden` would remount the native stack. */}
+        <View collapsable={false} aria-hidden={isHiddenBySheet} style={styles.screens}>
           <Stack.Navigator
             screenOptions={{ headerShown: false }}
             layout={({ children, navigation }) => (
@@ -102,7 +104,11 @@ export function RootNavigator() {
             <Stack.Screen
               name="Home"
               component={HomeScreen}
-              layout={({ children }) => <WelcomeGate>{children}</WelcomeGate>}
+              layout={({ children }) => (
+                <DeferWhenHidden>
+                  <WelcomeGate>{children}</WelcomeGate>
+                </DeferWhenHidden>
+              )}
             />
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="Championship" component={DashboardScreen} />

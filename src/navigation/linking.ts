@@ -5,7 +5,7 @@ import {
   buildInvitePath,
   buildMatchPath,
 } from '@vilacopa/contract/links';
-import { createURL } from 'expo-linking';
+import { createURL, getInitialURL } from 'expo-linking';
 import type { RootStackParams } from './types';
 
 const CHAMPIONSHIP_PATH = buildChampionshipPath(':code');
@@ -69,6 +69,8 @@ export function createLinking(publicUrl: string): LinkingOptions<RootStackParams
   return {
     prefixes: [`${APP_SCHEME}://`, createURL('/'), publicUrl],
     config,
+    // The default drops the link if the native lookup takes more than 150 ms.
+    getInitialURL,
     getStateFromPath: getStateWithDashboard,
   };
 }

@@ -1,24 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ChampionshipView } from '@vilacopa/engine/model';
-import { memo, useEffect, type ComponentType, type ReactNode } from 'react';
+import { useEffect, type ComponentType } from 'react';
 import { PendingScreen, UnavailableScreen } from '@/components/layout/PendingState';
 import { useChampionshipView } from '@/queries/view';
 import { useCurrentUser, useRuntime } from '@/runtime/context';
+import { DeferWhenHidden } from './DeferWhenHidden';
 
 export interface ViewProps {
   view: ChampionshipView;
-}
-
-const UpdateGate = memo(
-  function UpdateGate({ children }: { isFocused: boolean; children: ReactNode }) {
-    return children;
-  },
-  (_, next) => !next.isFocused,
-);
-
-/** Skips prop updates while the screen or tab is hidden, so a goal renders only what is visible. */
-export function UpdateWhenFocused({ children }: { children: ReactNode }) {
-  return <UpdateGate isFocused={useIsFocused()}>{children}</UpdateGate>;
 }
 
 /** Builds a screen that loads the route's championship and passes it, with the route's params, to `Content`. */
@@ -44,9 +32,9 @@ export function withChampionship<Params extends object>(
     if (view === null) return <UnavailableScreen reason="championship" />;
     if (isOwnerOnly && view.ownerId !== user?.id) return <UnavailableScreen reason="notOwner" />;
     return (
-      <UpdateWhenFocused>
+      <DeferWhenHidden>
         <Content key={view.id} {...(params as Params)} view={view} />
-      </UpdateWhenFocused>
+      </DeferWhenHidden>
     );
   };
 }

@@ -5,7 +5,7 @@ import { useCurrentUser, useRuntime } from '@/runtime/context';
 import { ACCOUNT_KEY, VIEW_KEY } from './keys';
 
 export type RefreshOptions = Pick<UseQueryOptions, 'subscribed'> & {
-  refetchInterval?: number;
+  refetchInterval?: number | false;
   enabled?: boolean;
 };
 
@@ -25,10 +25,10 @@ export function useAccountQuery<Data>(
   });
 }
 
-/** Stays pending until the data on screen is refetched. An error becomes a toast unless a form displays it. */
+/** Stays pending until the data on screen is refetched. Displays an error as a toast. */
 export function useApiMutation<Result, Variables = void>(
   sendRequest: (api: ApiClient, variables: Variables) => Promise<Result>,
-  { isFormSubmission = false } = {},
+  { suppressesErrorToast = false } = {},
 ) {
   const { api, queryClient } = useRuntime();
   const refetchData = () =>
@@ -41,13 +41,14 @@ export function useApiMutation<Result, Variables = void>(
     onError(error) {
       // The error may come from stale data, or the write may have succeeded with its response lost.
       void refetchData();
-      if (!isFormSubmission) showErrorToast(error);
+      if (!suppressesErrorToast) showErrorToast(error);
     },
   });
 }
 
-export function useFormMutation<Result, Variables = void>(
+/** For callers that display the error themselves. */
+export function useSilentMutation<Result, Variables = void>(
   sendRequest: (api: ApiClient, variables: Variables) => Promise<Result>,
 ) {
-  return useApiMutation(sendRequest, { isFormSubmission: true });
+  return useApiMutation(sendRequest, { suppressesErrorToast: true });
 }

@@ -3,7 +3,12 @@ import type { EndpointRequest } from '@vilacopa/contract/schemas';
 import type { Championship } from '@vilacopa/engine/model';
 import { useEffect } from 'react';
 import { useRuntime } from '@/runtime/context';
-import { useAccountQuery, useApiMutation, useFormMutation, type RefreshOptions } from './api-hooks';
+import {
+  useAccountQuery,
+  useApiMutation,
+  useSilentMutation,
+  type RefreshOptions,
+} from './api-hooks';
 
 const MAX_PREFETCH_COUNT = 3;
 const PREFETCH_STALE_TIME_MS = 5 * 60_000;
@@ -60,19 +65,19 @@ export function useChampionshipSettings(id: string) {
 }
 
 export function useCreateChampionship() {
-  return useFormMutation((api, body: EndpointRequest<'createChampionship'>['body']) =>
+  return useSilentMutation((api, body: EndpointRequest<'createChampionship'>['body']) =>
     api.createChampionship({ body }),
   );
 }
 
 export function useUpdateChampionship(id: string) {
-  return useFormMutation((api, body: EndpointRequest<'updateChampionship'>['body']) =>
+  return useSilentMutation((api, body: EndpointRequest<'updateChampionship'>['body']) =>
     api.updateChampionship({ params: { id }, body }),
   );
 }
 
 export function useDeleteChampionship(id: string) {
-  return useFormMutation((api) => api.deleteChampionship({ params: { id } }));
+  return useSilentMutation((api) => api.deleteChampionship({ params: { id } }));
 }
 
 export function useChampionshipAction(id: string) {

@@ -1,7 +1,12 @@
 import type { EndpointRequest } from '@vilacopa/contract/schemas';
 import { generateTxid } from '@vilacopa/engine/pix';
 import { randomUUID } from '@/services/uuid';
-import { useAccountQuery, useApiMutation, useFormMutation, type RefreshOptions } from './api-hooks';
+import {
+  useAccountQuery,
+  useApiMutation,
+  useSilentMutation,
+  type RefreshOptions,
+} from './api-hooks';
 
 // Entries are private, so they are polled instead of streamed.
 const ENTRY_POLL_INTERVAL_MS = 3000;
@@ -30,7 +35,7 @@ export function useUpdateEntry(id: string) {
 }
 
 export function useRejectEntry(id: string) {
-  return useFormMutation((api, reason: string | null | undefined) =>
+  return useSilentMutation((api, reason: string | null | undefined) =>
     api.updateEntry({ params: { id }, body: { approval: 'rejected', reason } }),
   );
 }

@@ -6,16 +6,19 @@ import { useRuntime } from '@/runtime/context';
 import type { Runtime } from '@/runtime/runtime';
 import { randomUUID } from '@/services/uuid';
 
+/** `createdAt` defaults to the current time. */
+type TimedAction = MatchAction & { createdAt?: string };
+
 export function createCommand(
   runtime: Runtime,
   matchId: string,
-  action: MatchAction,
+  action: TimedAction,
 ): MatchCommand {
   return {
+    createdAt: new Date(runtime.getServerTime()).toISOString(),
     ...action,
     matchId,
     clientId: randomUUID(),
-    createdAt: new Date(runtime.getServerTime()).toISOString(),
   };
 }
 
@@ -27,7 +30,7 @@ export function showStorageError(): void {
 export function useSubmitAction(
   championshipCode: string,
   matchId: string,
-): (action: MatchAction) => void {
+): (action: TimedAction) => void {
   const runtime = useRuntime();
   return (action) => {
     runtime
@@ -41,7 +44,7 @@ export function useSubmitAction(
 export function useRecordAction(
   championshipCode: string,
   matchId: string,
-): (action: MatchAction) => boolean {
+): (action: TimedAction) => boolean {
   const submitAction = useSubmitAction(championshipCode, matchId);
   return (action) => {
     try {

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { EndpointRequest } from '@vilacopa/contract/schemas';
 import { useRuntime } from '@/runtime/context';
-import { useAccountQuery, useApiMutation, useFormMutation } from './api-hooks';
+import { useAccountQuery, useApiMutation, useSilentMutation } from './api-hooks';
 
 type PlayerInput = EndpointRequest<'createPlayer'>['body'];
 
@@ -11,7 +11,7 @@ export function useMyPlayers() {
 
 /** Creates a player if `playerId` is undefined. */
 export function useSavePlayer(teamId: string, playerId: string | undefined) {
-  return useFormMutation((api, body: PlayerInput) =>
+  return useSilentMutation((api, body: PlayerInput) =>
     playerId
       ? api.updatePlayer({ params: { id: playerId }, body })
       : api.createPlayer({ params: { id: teamId }, body }),

@@ -1,5 +1,5 @@
 import type { EndpointRequest } from '@vilacopa/contract/schemas';
-import { useAccountQuery, useApiMutation, useFormMutation } from './api-hooks';
+import { useAccountQuery, useApiMutation, useSilentMutation } from './api-hooks';
 
 export function useMyTeams() {
   return useAccountQuery(['teams'], async (api) => (await api.listMyTeams()).items);
@@ -7,7 +7,7 @@ export function useMyTeams() {
 
 /** Creates a team if `id` is undefined. */
 export function useSaveTeam(id: string | undefined) {
-  return useFormMutation((api, body: EndpointRequest<'createTeam'>['body']) =>
+  return useSilentMutation((api, body: EndpointRequest<'createTeam'>['body']) =>
     id ? api.updateTeam({ params: { id }, body }) : api.createTeam({ body }),
   );
 }
@@ -17,7 +17,7 @@ export function useDeleteTeam(id: string) {
 }
 
 export function useUploadCrest(id: string) {
-  return useFormMutation((api, file: Blob) => api.uploadCrest({ params: { id }, file }));
+  return useSilentMutation((api, file: Blob) => api.uploadCrest({ params: { id }, file }));
 }
 
 export function useDeleteCrest(id: string) {

@@ -1,6 +1,7 @@
-import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
+import { useFocusEffect } from '@react-navigation/native';
+import { useQuery, type QueryCache } from '@tanstack/react-query';
 import type { ChampionshipView } from '@vilacopa/engine/model';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { usePendingItems, useRuntime } from '@/runtime/context';
 import { applyPendingCommands } from '@/store/pending-view';
 import { VIEW_KEY } from './keys';
@@ -20,19 +21,24 @@ export function useChampionshipView(code: string) {
   );
 
   const data = useMemo(
-    () =>
-      serverView && replaceEqualDeep(serverView, applyPendingCommands(serverView, pendingItems)),
+    () => serverView && applyPendingCommands(serverView, pendingItems),
     [serverView, pendingItems],
   );
   return { data, error, refetch };
 }
 
-/** The championships cached on this device, most recently updated first. Read at render time. */
-export function useRecentViews(): ChampionshipView[] {
-  return useRuntime()
-    .queryClient.getQueryCache()
+function listRecentViews(queryCache: QueryCache): ChampionshipView[] {
+  return queryCache
     .findAll({ queryKey: VIEW_KEY })
     .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
     .flatMap(({ state }) => (state.data ? [state.data as ChampionshipView] : []))
     .slice(0, MAX_RECENT_VIEW_COUNT);
+}
+
+/** The championships cached on this device when the screen last gained focus, newest first. */
+export function useRecentViews(): ChampionshipView[] {
+  const queryCache = useRuntime().queryClient.getQueryCache();
+  const [views, setViews] = useState(() => listRecentViews(queryCache));
+  useFocusEffect(useCallback(() => setViews(listRecentViews(queryCache)), [queryCache]));
+  return views;
 }

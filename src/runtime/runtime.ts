@@ -132,7 +132,7 @@ export class Runtime {
   }
 
   private resynchronize(): void {
-    this.queue.resumeSending();
+    void this.queue.restoreItems().finally(() => this.queue.resumeSending());
     this.subscriptions.restartStreams();
     this.probeServer().catch(ignoreError);
   }

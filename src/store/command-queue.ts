@@ -30,6 +30,7 @@ function isRejection(error: unknown): error is ApiError {
 /** A durable FIFO of match commands. An item is removed only after `sendItem` resolves or the user discards it. */
 export class CommandQueue {
   readonly store = createStore<QueueState>(() => ({ items: [], rejection: null }));
+  private readonly knownClientIds = new Set<string>();
   private activeUserId: string | null = null;
   private isDraining = false;
   private failureCount = 0;
@@ -40,8 +41,13 @@ export class CommandQueue {
     private readonly sendItem: (item: QueueItem) => Promise<void>,
   ) {}
 
+  /** Adds the stored items that this instance has not seen, such as those of another browser tab. */
   async restoreItems(): Promise<void> {
-    this.store.setState({ items: await loadQueueItems(this.storage) });
+    const storedItems = await loadQueueItems(this.storage);
+    for (const item of storedItems.filter(
+      ({ command }) => !this.knownClientIds.has(command.clientId),
+    ))
+      this.insertItem(item);
   }
 
   /** Only the commands of `userId` are sent; null pauses the queue. */
@@ -52,7 +58,8 @@ export class CommandQueue {
 
   /** The command is visible immediately. Rejects if it could not be stored; it is still sent from memory. */
   enqueueCommand(fields: Omit<QueueItem, 'sequence'>): Promise<void> {
-    const sequence = (this.store.getState().items.at(-1)?.sequence ?? 0) + 1;
+    // The time orders the commands of different tabs; the increment survives a clock that moves back.
+    const sequence = Math.max(Date.now(), (this.store.getState().items.at(-1)?.sequence ?? 0) + 1);
     return this.upsertItem({ ...fields, sequence }).finally(() => this.resumeSending());
   }
 
@@ -117,18 +124,27 @@ export class CommandQueue {
     this.failureCount += 1;
   }
 
-  private upsertItem(item: QueueItem): Promise<void> {
+  private insertItem(item: QueueItem): void {
+    this.knownClientIds.add(item.command.clientId);
     const otherItems = this.store
       .getState()
       .items.filter(({ command }) => command.clientId !== item.command.clientId);
     this.store.setState({
       items: [...otherItems, item].sort((left, right) => left.sequence - right.sequence),
     });
+  }
+
+  private upsertItem(item: QueueItem): Promise<void> {
+    this.insertItem(item);
     return saveQueueItem(this.storage, item);
   }
 
   private async removeItem(item: QueueItem): Promise<void> {
-    await deleteQueueItem(this.storage, item);
-    this.store.setState(({ items }) => ({ items: items.filter((other) => other !== item) }));
+    try {
+      await deleteQueueItem(this.storage, item);
+    } finally {
+      // Even if storage fails: the queue must advance, and a repeat after a restart is harmless.
+      this.store.setState(({ items }) => ({ items: items.filter((other) => other !== item) }));
+    }
   }
 }

@@ -25,7 +25,8 @@ export class ConnectionMonitor {
     const slowTimer = setTimeout(() => setResponsive(false), SLOW_REQUEST_THRESHOLD_MS);
     try {
       const response = await request;
-      setResponsive(true);
+      // A response also proves the network: iOS reports no change that happened in the background.
+      this.store.setState({ hasNetwork: true, isServerResponsive: true });
       return response;
     } catch (error) {
       setResponsive(error instanceof ApiError && error.code !== 'internal_error');

@@ -1,7 +1,9 @@
 import { DomainError } from '@vilacopa/engine/errors';
 import { applyMatchCommand } from '@vilacopa/engine/match';
-import type { ChampionshipView, Competition } from '@vilacopa/engine/model';
-import { buildView } from '@vilacopa/engine/view';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import type { ChampionshipView, Competition, Statistics } from '@vilacopa/engine/model';
+import { computeStatistics } from '@vilacopa/engine/statistics';
+import { buildGroupView } from '@vilacopa/engine/view';
 import type { QueueItem } from './queue-storage';
 
 export function selectPendingItems(
@@ -13,6 +15,23 @@ export function selectPendingItems(
     (item) =>
       item.userId === userId && (!championshipCode || item.championshipCode === championshipCode),
   );
+}
+
+/** Runs between a tap and its frame, so the statistics, which the match screen does not read, are lazy. */
+function buildLazyView(serverView: ChampionshipView, competition: Competition): ChampionshipView {
+  let statistics: Statistics | undefined;
+  return {
+    ...competition,
+    version: serverView.version,
+    groups: replaceEqualDeep(
+      serverView.groups,
+      competition.groups.map((group) => buildGroupView(competition, group)),
+    ),
+    get stats() {
+      statistics ??= computeStatistics(competition);
+      return statistics;
+    },
+  };
 }
 
 /** The server's view with this device's unsent commands applied. */
@@ -29,5 +48,5 @@ export function applyPendingCommands(
       if (!(error instanceof DomainError)) throw error;
     }
   }
-  return competition === view ? view : buildView(competition, view.version);
+  return competition === view ? view : buildLazyView(view, competition);
 }

@@ -1,5 +1,4 @@
 import type { MatchCommand } from '@vilacopa/engine/model';
-import { compareStrings } from '@vilacopa/engine/text';
 import type { KeyValueStorage } from '@/services/types';
 
 // One key per command: two browser tabs that shared one key would overwrite each other's commands.
@@ -7,7 +6,7 @@ const KEY_PREFIX = 'vilacopa.queue.';
 const FORMAT_VERSION = 1;
 
 export interface QueueItem {
-  /** Sending order, independent of the device's clock. */
+  /** Sending order. */
   sequence: number;
   userId: string;
   championshipCode: string;
@@ -23,11 +22,7 @@ export async function loadQueueItems(storage: KeyValueStorage): Promise<QueueIte
     .map((value) => JSON.parse(value) as { version: number; item: QueueItem })
     .filter(({ version }) => version === FORMAT_VERSION)
     .map(({ item }) => item)
-    .sort(
-      (left, right) =>
-        left.sequence - right.sequence ||
-        compareStrings(left.command.createdAt, right.command.createdAt),
-    );
+    .sort((left, right) => left.sequence - right.sequence);
 }
 
 export function saveQueueItem(storage: KeyValueStorage, item: QueueItem): Promise<void> {

@@ -29,7 +29,8 @@ export class SessionManager {
   }
 
   async restoreSession(): Promise<void> {
-    const storedSession = await this.services.tokenStore.getItem(SESSION_KEY);
+    // An unreadable keychain entry means signing in again, not an app that cannot start.
+    const storedSession = await this.services.tokenStore.getItem(SESSION_KEY).catch(() => null);
     if (!storedSession) return;
     const session = JSON.parse(storedSession) as Session;
     this.store.setState({ session });

@@ -50,6 +50,19 @@ export const fontFamilies = {
   numeric: 'SairaCondensed_700Bold',
 } as const;
 
+// iOS centres glyphs only in a line at least as tall as the font's own, so margins trim the box instead.
+const NUMERIC_LINE_HEIGHT_RATIO = 1.575;
+
+function createNumericVariant(fontSize: number, boxHeight: number) {
+  const lineHeight = 2 * Math.ceil((fontSize * NUMERIC_LINE_HEIGHT_RATIO) / 2);
+  return {
+    fontFamily: fontFamilies.numeric,
+    fontSize,
+    lineHeight,
+    marginVertical: (boxHeight - lineHeight) / 2,
+  };
+}
+
 export const textVariants = {
   headline: { fontFamily: fontFamilies.bold, fontSize: 24, lineHeight: 30 },
   title: { fontFamily: fontFamilies.bold, fontSize: 18, lineHeight: 24 },
@@ -65,10 +78,10 @@ export const textVariants = {
     letterSpacing: 0.8,
     textTransform: 'uppercase',
   },
-  score: { fontFamily: fontFamilies.numeric, fontSize: 52, lineHeight: 64 },
-  numberLarge: { fontFamily: fontFamilies.numeric, fontSize: 26, lineHeight: 32 },
-  number: { fontFamily: fontFamilies.numeric, fontSize: 19, lineHeight: 24 },
-  numberSmall: { fontFamily: fontFamilies.numeric, fontSize: 15, lineHeight: 20 },
+  score: createNumericVariant(52, 64),
+  numberLarge: createNumericVariant(26, 32),
+  number: createNumericVariant(19, 24),
+  numberSmall: createNumericVariant(15, 20),
 } as const;
 
 export type TextVariant = keyof typeof textVariants;

@@ -1,6 +1,8 @@
 import { ApiError, NetworkError } from '@vilacopa/contract/errors';
+import { applyAutomaticFix, findRejectionFix } from '@/runtime/rejection-fixes';
 import { loadQueueItems } from '@/store/queue-storage';
 import { createMemoryStorage } from '../../dev/memory/memory-storage';
+import { buildCommand } from '../support/match-fixture';
 import { createMemoryScenarios } from '../support/memory-scenarios';
 import { TestDevice } from '../support/test-device';
 
@@ -73,6 +75,31 @@ test('an acknowledged goal is still displayed after an immediate offline restart
   expect([device.match.homeGoals, device.queueState.items]).toEqual([1, []]);
 });
 
+test("a browser tab sends a closed tab's commands before its own later ones", async () => {
+  const closedTab = Object.assign(new TestDevice(scenarios.backend, scenario), {
+    storedValues: device.storedValues,
+  });
+  await closedTab.startApp();
+  await advanceSeconds(1);
+  for (const tab of [device, closedTab]) tab.setNetwork(false);
+  await closedTab.recordGoal();
+  await closedTab.recordGoal();
+  closedTab.killApp();
+  await advanceSeconds(1);
+  await device.recordAction({ kind: 'finishMatch' });
+  device.setNetwork(true);
+  await advanceSeconds(1);
+  expect(await scenario.getMatch()).toMatchObject({ status: 'finished', homeGoals: 2 });
+});
+
+test('the queue advances when storage fails to delete a sent command', async () => {
+  device.runtime.services.storage.removeItem = () => Promise.reject(new Error('Disk failure'));
+  await device.recordGoal();
+  await device.recordGoal();
+  await advanceSeconds(5);
+  expect(await getServerEventIds()).toHaveLength(2);
+});
+
 describe('after the session expires', () => {
   beforeEach(async () => {
     await scenario.driver.api.deleteSession();
@@ -119,15 +146,32 @@ describe('with a second phone', () => {
   });
 
   test('an undo never removes an event that its phone did not name', async () => {
-    const ownGoal = await device.recordGoal();
+    const firstDeviceGoal = await device.recordGoal();
     await advanceSeconds(1);
     device.setNetwork(false);
-    await device.recordAction({ kind: 'undoEvent', eventId: ownGoal.clientId });
-    const otherGoal = await secondDevice.recordGoal();
+    await device.recordAction({ kind: 'undoEvent', eventId: firstDeviceGoal.clientId });
+    const secondDeviceGoal = await secondDevice.recordGoal();
     device.setNetwork(true);
     await advanceSeconds(1);
-    expect(await getServerEventIds()).toEqual([ownGoal.clientId, otherGoal.clientId]);
+    expect(await getServerEventIds()).toEqual([
+      firstDeviceGoal.clientId,
+      secondDeviceGoal.clientId,
+    ]);
     expect(device.queueState.rejection.error.code).toBe('event_not_latest');
+  });
+
+  test('an event for a match that the other phone finished is added and the match is finished again', async () => {
+    device.setNetwork(false);
+    await device.recordGoal();
+    await secondDevice.recordAction({ kind: 'finishMatch' });
+    device.setNetwork(true);
+    await advanceSeconds(1);
+    const { rejection } = device.queueState;
+    await applyAutomaticFix(device.runtime, rejection, findRejectionFix(rejection), (action) =>
+      buildCommand(scenario.match.id, action),
+    );
+    await advanceSeconds(1);
+    expect(await scenario.getMatch()).toMatchObject({ status: 'finished', homeGoals: 1 });
   });
 
   test('discarding a rejected event also discards its corrections', async () => {

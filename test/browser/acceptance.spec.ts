@@ -58,7 +58,11 @@ test('4. Approval needs payment', async ({ server, openDashboard }) => {
 });
 
 test('5. Group draw', async ({ server, openDashboard }) => {
-  const page = await openDashboard(await server.createReadyChampionship({ teamCount: 16 }));
+  const driver = await server.createReadyChampionship({ teamCount: 16 });
+  // Tall enough for the virtualized list to render every match.
+  const page = await openDashboard(driver, '', driver.owner, {
+    viewport: { width: 360, height: 3600 },
+  });
   await tapButton(page, 'Draw groups');
   await confirmDialog(page);
   await tapButton(page, 'Show all');

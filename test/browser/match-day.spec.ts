@@ -128,6 +128,14 @@ test('a paper sheet is entered in any order without closing the form', async ({
   });
 });
 
+test('a transcribed match is dated at its past kickoff', async ({ server, openMatch }) => {
+  const scenario = await server.createScheduledMatch();
+  const kickoff = '2025-01-18T18:00:00.000Z';
+  await scenario.driver.api.scheduleMatch({ params: scenario.match, body: { kickoff } });
+  await tapButton(await openMatch(scenario), 'From paper sheet');
+  await expect.poll(scenario.getMatch).toMatchObject({ startedAt: kickoff });
+});
+
 test('a walkover gives 3–0 without events', async ({ server, openMatch }) => {
   const scenario = await server.createScheduledMatch();
   const page = await openMatch(scenario);

@@ -147,6 +147,25 @@ test.describe('a goal by a player whom another phone sent off', () => {
   });
 });
 
+test("a finish that another phone's equaliser invalidated is fixed by entering penalties", async ({
+  server,
+  openMatch,
+}) => {
+  const scenario = await server.createLiveMatch({ format: 'knockout' });
+  await scenario.addEvent();
+  const page = await openMatch(scenario);
+  await goOffline(page);
+  await finishMatch(page);
+  await scenario.addEvent({ teamId: scenario.away.id });
+  await page.context().setOffline(false);
+  await tapButton(page, 'An event was refused. Tap to resolve it');
+  await tapButton(page, 'Enter the penalties');
+  await fillField(page, scenario.home.name, '5');
+  await fillField(page, scenario.away.name, '4');
+  await tapButton(page, 'Finish match');
+  await expect.poll(scenario.getMatch).toMatchObject({ status: 'finished', homePens: 5 });
+});
+
 test('an expired session returns to Sign-in, and the queue resumes for the same user', async ({
   server,
   openMatch,

@@ -118,6 +118,18 @@ test('PIX is no longer offered once the championship is full', async ({
   await expect(getButton(page, 'Copy PIX code')).toBeHidden();
 });
 
+test('a manager whose team was left out still reaches its entry after the draw', async ({
+  server,
+  openDashboard,
+}) => {
+  const { driver, manager, entry } = await createPendingEntry(server);
+  await driver.addApprovedTeams(8);
+  await driver.drawFixtures();
+  const page = await openDashboard(driver, '', manager);
+  await page.getByRole('button', { name: 'Your registration' }).click();
+  await expect(getText(page, `txid ${entry.txid}`)).toBeVisible();
+});
+
 test('a manager sees the reason for a rejection', async ({ server, openDashboard }) => {
   const { driver, manager, entry } = await createPendingEntry(server);
   const [organiserPage, managerPage] = [

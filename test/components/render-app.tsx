@@ -1,5 +1,5 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { getInitialURL } from 'expo-linking';
 // Loaded up front, so that compiling it does not count towards the first test's timeout.
 import '@/navigation/deferred-module';
 import { Runtime } from '@/runtime/runtime';
@@ -20,7 +20,7 @@ export async function renderApp({
   isSignedIn = true,
   services = {},
 }) {
-  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
+  getInitialURL.mockResolvedValue(url);
   const storage = createMemoryStorage();
   const runtime = new Runtime({
     ...createServices(backend),

@@ -17,7 +17,11 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('expo-crypto', () => ({
   getRandomValues: (array) => jest.requireActual('node:crypto').randomFillSync(array),
 }));
-jest.mock('expo-linking', () => ({ createURL: () => 'vilacopa:///', openSettings: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  createURL: () => 'vilacopa:///',
+  getInitialURL: jest.fn(),
+  openSettings: jest.fn(),
+}));
 // The test renderer has no native views for the sheet to measure.
 jest.mock('@gorhom/bottom-sheet', () => {
   const { createElement } = jest.requireActual('react');

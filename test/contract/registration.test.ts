@@ -110,6 +110,43 @@ describeBackends((scenarios) => {
     ]);
   });
 
+  test('a team that withdrew after paying keeps its payment when it registers again', async () => {
+    const { driver, manager, entry } = await createPendingEntry();
+    await driver.approveEntry(entry);
+    await manager.deleteEntry({ params: entry });
+    expect(await manager.createEntry({ body: { ...entry, txid: 'A'.repeat(25) } })).toMatchObject({
+      txid: entry.txid,
+      paymentStatus: 'paid',
+      approval: 'pending',
+    });
+  });
+
+  test('a withdrawn team cannot be approved', async () => {
+    const { driver, manager, entry } = await createPendingEntry();
+    await driver.approveEntry(entry);
+    await manager.deleteEntry({ params: entry });
+    await expectErrorCode(driver.approveEntry(entry), 'team_withdrawn');
+  });
+
+  test('withdrawing does not erase a rejection', async () => {
+    const { driver, manager, entry, updateAs } = await createPendingEntry();
+    await updateAs(driver.api, { approval: 'rejected', reason: 'Só veteranos' });
+    await manager.deleteEntry({ params: entry });
+    await expectErrorCode(manager.createEntry({ body: entry }), 'team_already_registered');
+  });
+
+  test('following a draft while it is deleted never fails with a server error', async () => {
+    const owner = await scenarios.signUp();
+    for (let attempt = 0; attempt < 12; attempt += 1) {
+      const { params } = await scenarios.createDraft({ owner });
+      const [, follow] = await Promise.allSettled([
+        owner.api.deleteChampionship({ params }),
+        owner.api.followChampionship({ params }),
+      ]);
+      expect(follow.reason?.status ?? 200).toBeLessThan(500);
+    }
+  });
+
   test('an entry after the deadline is rejected', async () => {
     const driver = await scenarios.createOpenChampionship({ regDeadline: getDateFromToday(-1) });
     await expectErrorCode(driver.registerTeam(), 'deadline_passed');

@@ -46,6 +46,15 @@ describeBackends((scenarios) => {
     expect(stats.scorers).toMatchObject([{ playerId: scorer.id, goals: 1 }]);
   });
 
+  test('writes that change nothing keep the version', async () => {
+    const { driver, home } = await scenarios.createScheduledMatch();
+    const { version } = await driver.getView();
+    await driver.api.updateTeam({ params: home, body: { name: home.name } });
+    await driver.api.updatePlayer({ params: home.players[0], body: {} });
+    await driver.api.deleteCrest({ params: home });
+    expect((await driver.getView()).version).toBe(version);
+  });
+
   test('a team in a draw cannot be deleted', async () => {
     const { driver, home } = await scenarios.createScheduledMatch();
     await expectErrorCode(driver.api.deleteTeam({ params: home }), 'team_in_draw');

@@ -1,4 +1,4 @@
-import { computeDiscipline } from '@vilacopa/engine/discipline';
+import { computeDiscipline, computeNextMatchDiscipline } from '@vilacopa/engine/discipline';
 import { computeStatistics } from '@vilacopa/engine/statistics';
 import { buildCompetition, buildEvent, buildMatch } from '../support/builders';
 import { MatchFixture } from '../support/match-fixture';
@@ -57,6 +57,15 @@ test.each([
   ['a second yellow suspends with the limit off', [SECOND_YELLOW], null, 'suspendedByRed'],
 ])('%s', (_, cardsByMatch, yellowCardLimit, expectedStatus) => {
   expect(getStatusAfter(cardsByMatch, yellowCardLimit)).toBe(expectedStatus);
+});
+
+test('a red card in the last group match is a suspension before the knockout is generated', () => {
+  const fixture = new MatchFixture();
+  fixture.addEvent('red', 1);
+  fixture.applyAction({ kind: 'finishMatch' });
+  expect([...computeNextMatchDiscipline(fixture.competition, fixture.home.id).values()]).toEqual([
+    'suspendedByRed',
+  ]);
 });
 
 describe('statistics', () => {

@@ -119,6 +119,14 @@ describe.each([
   });
 });
 
+test('restoring an older database disconnects the viewers, so that they refetch', async () => {
+  const { params } = await first.createDrawnChampionship();
+  const stream = await first.openStream(params.id);
+  await database.runQuery('update championships set version = 1 where id = $1', [params.id]);
+  await database.terminateConnections();
+  await waitForExpect(() => expect(stream.isOpen).toBe(false));
+});
+
 test('SIGTERM closes streams and finishes the write in progress', async () => {
   const server = await startServerProcess(database.url);
   const { driver, addEvent } = await server.createLiveMatch();

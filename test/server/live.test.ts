@@ -34,7 +34,7 @@ test('after random commands, the view loaded from the database equals the cached
   expect(await driver.getView()).toEqual(cachedView);
 });
 
-test('a crowd that arrives at once causes one load of the view', async () => {
+test('1,000 concurrent readers cause one load of the view', async () => {
   const { params } = await server.createDrawnChampionship();
   const cache = server.app.get(SnapshotCache);
   cache.clearSnapshots();

@@ -1,3 +1,5 @@
+import { DomainError } from '@vilacopa/engine/errors';
+import { MAILER } from '../../server/src/mail/mailer';
 import { expectErrorCode } from '../support/describe-backends';
 import { PAID_CHAMPIONSHIP } from '../support/scenarios';
 import { setUpTestServer } from '../support/test-server';
@@ -54,6 +56,16 @@ test('a code expires after ten minutes', async () => {
 test('the sixth code for one address is rate-limited', async () => {
   for (let index = 0; index < 5; index += 1) await requestCode();
   await expect(requestCode()).rejects.toMatchObject({ status: 429 });
+});
+
+test('undelivered codes do not count towards the limit', async () => {
+  const sendMail = jest
+    .spyOn(server.app.get(MAILER), 'sendMail')
+    .mockRejectedValue(new DomainError('mail_unavailable'));
+  for (let index = 0; index < 6; index += 1)
+    await expectErrorCode(requestCode(), 'mail_unavailable');
+  sendMail.mockRestore();
+  await expect(submitCode(await requestCode())).resolves.toHaveProperty('token');
 });
 
 test('signing in again keeps the account and its name', async () => {

@@ -24,25 +24,37 @@ export class SignInCodesService {
   async sendCode(email: string, language: Language): Promise<void> {
     const { runner } = this.database;
     const emailHash = computeSha256(email);
-    const code = generateSignInCode();
-    const codeFields = {
-      codeHash: await hashSignInCode(code, email),
-      attemptCount: 0,
-      expiresAt: new Date(Date.now() + CODE_LIFETIME_MINUTES * 60_000),
-    };
+    const isAddressRow = eq(signInCodes.emailHash, emailHash);
+    const expiresAt = new Date(Date.now() + CODE_LIFETIME_MINUTES * 60_000);
 
     await runner.delete(signInCodes).where(lt(signInCodes.expiresAt, new Date()));
     const { rowCount } = await runner
       .insert(signInCodes)
-      .values({ emailHash, requestCount: 1, ...codeFields })
+      .values({ emailHash, codeHash: '', attemptCount: 0, requestCount: 1, expiresAt })
       .onConflictDoUpdate({
         target: signInCodes.emailHash,
-        set: { ...codeFields, requestCount: sql`${signInCodes.requestCount} + 1` },
+        set: { requestCount: sql`${signInCodes.requestCount} + 1` },
         setWhere: lt(signInCodes.requestCount, MAX_CODES_PER_ADDRESS),
       });
     if (rowCount === 0)
       throw new DomainError('too_many_sign_in_codes', { minutes: CODE_LIFETIME_MINUTES });
-    await this.mailer.sendMail(buildSignInMail(email, code, CODE_LIFETIME_MINUTES, language));
+
+    const code = generateSignInCode();
+    const codeHash = await hashSignInCode(code, email);
+    try {
+      await this.mailer.sendMail(buildSignInMail(email, code, CODE_LIFETIME_MINUTES, language));
+    } catch (error) {
+      // An undelivered code neither counts towards the limit nor replaces the previous code.
+      await runner
+        .update(signInCodes)
+        .set({ requestCount: sql`${signInCodes.requestCount} - 1` })
+        .where(isAddressRow);
+      throw error;
+    }
+    await runner
+      .update(signInCodes)
+      .set({ codeHash, attemptCount: 0, expiresAt })
+      .where(isAddressRow);
   }
 
   async consumeCode(email: string, code: string): Promise<void> {

@@ -77,7 +77,10 @@ export class EntriesService {
         { id: randomUUID(), teamId, txid },
         { championship, existingEntries, ownerName: owner?.displayName, now: new Date() },
       );
-      await transaction.insert(entries).values(entry);
+      await transaction
+        .insert(entries)
+        .values(entry)
+        .onConflictDoUpdate({ target: entries.id, set: entry });
       return mapJoinedTeam({ ...entry, team }, this.settings.PUBLIC_URL);
     });
   }

@@ -2,8 +2,11 @@ import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '
 import { ApiError, localizeError } from '@vilacopa/contract/errors';
 import { DomainError } from '@vilacopa/engine/errors';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseError } from 'pg';
 import { logger } from '../config/logger';
 import { getRequestLanguage } from './language';
+
+const FOREIGN_KEY_VIOLATION = '23503';
 
 function getFrameworkStatus(error: unknown): number {
   if (error instanceof HttpException) return error.getStatus();
@@ -12,6 +15,13 @@ function getFrameworkStatus(error: unknown): number {
 
 function toDomainError(error: unknown, request: FastifyRequest): DomainError {
   if (error instanceof DomainError) return error;
+  if (
+    error instanceof Error &&
+    error.cause instanceof DatabaseError &&
+    error.cause.code === FOREIGN_KEY_VIOLATION
+  ) {
+    return new DomainError('concurrent_deletion');
+  }
   const status = getFrameworkStatus(error);
   if (status === 404) return new DomainError('route_not_found');
   if (status === 413) return new DomainError('body_too_large');

@@ -6,7 +6,7 @@ import { getEndpointName, getRequest } from './decorators';
 const WINDOW_MS = 60_000;
 const DEFAULT_REQUESTS_PER_MINUTE = 3000;
 
-// Anonymous limits are per IP address, which a mobile carrier shares among a whole crowd.
+// Anonymous limits are per IP address, which a mobile carrier shares among many clients.
 const REQUESTS_PER_MINUTE: Partial<Record<EndpointName, number>> = {
   requestSignInCode: 300,
   createSession: 600,

@@ -17,6 +17,10 @@ export class Channel {
 
   constructor(private snapshot: Snapshot) {}
 
+  get version(): number {
+    return this.snapshot.version;
+  }
+
   addSubscriber(subscriber: Writable): void {
     this.subscribers.add(subscriber);
     subscriber.write(encodeFrame({ type: 'sync', version: this.snapshot.version }));

@@ -51,12 +51,17 @@ export class StreamHub implements OnModuleDestroy {
 
   /** Publishes the latest stored version. A failed read is retried at the next heartbeat. */
   async refreshChannel(championshipId: string): Promise<void> {
-    if (!this.channels.has(championshipId)) return;
+    const channel = this.channels.get(championshipId);
+    if (!channel) return;
+    const publishedVersion = channel.version;
     try {
-      this.publishSnapshot(await this.cache.getLatestSnapshot('id', championshipId));
+      const snapshot = await this.cache.getLatestSnapshot('id', championshipId);
+      // A lower version means that the database was restored; reconnecting makes clients refetch.
+      if (snapshot.version < publishedVersion) channel.disconnectSubscribers();
+      else channel.publishSnapshot(snapshot);
     } catch (error) {
       const isDeleted = error instanceof DomainError;
-      if (isDeleted) this.channels.get(championshipId)?.disconnectSubscribers();
+      if (isDeleted) channel.disconnectSubscribers();
       else logger.warn({ error, championshipId }, 'Channel refresh failed');
     }
   }

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import type { ManagedPlayer, ParsedRequest } from '@vilacopa/contract/schemas';
 import { assertValidSquad } from '@vilacopa/engine/squad';
@@ -53,16 +54,14 @@ export class PlayersService {
     changes: Partial<PlayerInput>,
   ): Promise<ManagedPlayer> {
     return this.writer.runWrite(async (context) => {
-      const updated = { ...(await beginPlayerChange(context, userId, playerId)), ...changes };
+      const current = await beginPlayerChange(context, userId, playerId);
+      const updated = { ...current, ...changes };
       const teammates = (await listSquad(context.transaction, updated.teamId)).filter(
         ({ id }) => id !== playerId,
       );
       assertValidSquad([...teammates, updated]);
-      const { name, number, position } = updated;
-      await context.transaction
-        .update(players)
-        .set({ name, number, position })
-        .where(eq(players.id, playerId));
+      if (isDeepStrictEqual(current, updated)) context.changedIds.clear();
+      else await context.transaction.update(players).set(changes).where(eq(players.id, playerId));
       return updated;
     });
   }

@@ -51,7 +51,10 @@ export class CrestsService {
   ): Promise<void> {
     return this.writer.runWrite(async (context) => {
       await beginTeamChange(context, userId, teamId);
-      await context.transaction.delete(crests).where(eq(crests.teamId, teamId));
+      const { rowCount } = await context.transaction
+        .delete(crests)
+        .where(eq(crests.teamId, teamId));
+      if (!crest && rowCount === 0) context.changedIds.clear();
       if (crest) await context.transaction.insert(crests).values(crest);
       await context.transaction
         .update(teams)

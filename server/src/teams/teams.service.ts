@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { Inject, Injectable } from '@nestjs/common';
 import type { ManagedTeam, ParsedRequest } from '@vilacopa/contract/schemas';
 import { compareNames } from '@vilacopa/engine/text';
@@ -49,15 +50,14 @@ export class TeamsService {
   ): Promise<ManagedTeam> {
     return this.writer.runWrite(async (context) => {
       await beginTeamChange(context, userId, id);
-      // `id` keeps the SET clause non-empty when `changes` is empty.
-      await context.transaction
-        .update(teams)
-        .set({ ...changes, id })
-        .where(eq(teams.id, id));
-      return getFirstRow(
+      const current = getFirstRow(
         await this.selectTeams(context.transaction, userId, eq(teams.id, id)),
         'team_not_found',
       );
+      const updated = { ...current, ...changes };
+      if (isDeepStrictEqual(current, updated)) context.changedIds.clear();
+      else await context.transaction.update(teams).set(changes).where(eq(teams.id, id));
+      return updated;
     });
   }
 

@@ -1,3 +1,4 @@
+import { buildEndpointPath } from '@vilacopa/contract/client';
 import type { Language } from '@vilacopa/contract/errors';
 import {
   CHAMPIONSHIP_STATUS_LABELS,
@@ -5,12 +6,20 @@ import {
   TAGLINE,
 } from '@vilacopa/contract/labels';
 import { getPodium } from '@vilacopa/engine/bracket';
-import type { Competition } from '@vilacopa/engine/model';
+import type { Competition, Match } from '@vilacopa/engine/model';
+import { findTeam, getTeam } from '@vilacopa/engine/view';
 import escapeHtml from 'escape-html';
 
-export interface LinkPreview {
+interface LinkPreview {
   title: string;
   description: string;
+  liveScores: string[];
+  code?: string;
+}
+
+function describeScore(competition: Competition, match: Match): string {
+  const score = match.status === 'scheduled' ? '×' : `${match.homeGoals} × ${match.awayGoals}`;
+  return `${getTeam(competition, match.homeTeamId).name} ${score} ${getTeam(competition, match.awayTeamId).name}`;
 }
 
 export function describeLink(
@@ -18,34 +27,38 @@ export function describeLink(
   matchId: string | undefined,
   language: Language,
 ): LinkPreview {
-  if (!competition) return { title: 'Vilacopa', description: TAGLINE[language] };
-  const getTeamName = (teamId: string | null) =>
-    competition.teams.find(({ id }) => id === teamId)?.name;
+  if (!competition) return { title: 'Vilacopa', description: TAGLINE[language], liveScores: [] };
+  const { code, name, city, status, matches } = competition;
 
-  const match = competition.matches.find(({ id }) => id === matchId);
+  const match = matches.find(({ id }) => id === matchId);
   if (match?.homeTeamId && match.awayTeamId) {
-    const score = match.status === 'scheduled' ? '×' : `${match.homeGoals} × ${match.awayGoals}`;
     return {
-      title: `${getTeamName(match.homeTeamId)} ${score} ${getTeamName(match.awayTeamId)}`,
-      description: `${MATCH_STATUS_LABELS[language][match.status]} · ${competition.name}`,
+      code,
+      title: describeScore(competition, match),
+      description: `${MATCH_STATUS_LABELS[language][match.status]} · ${name}`,
+      liveScores: [],
     };
   }
 
-  const championName = getTeamName(getPodium(competition.matches).championId);
-  const details = [
-    CHAMPIONSHIP_STATUS_LABELS[language][competition.status],
-    championName && `🏆 ${championName}`,
-    competition.city,
-  ];
-  return { title: competition.name, description: details.filter(Boolean).join(' · ') };
+  const champion = findTeam(competition, getPodium(matches).championId);
+  return {
+    code,
+    title: name,
+    description: [
+      CHAMPIONSHIP_STATUS_LABELS[language][status],
+      champion && `🏆 ${champion.name}`,
+      city,
+    ]
+      .filter(Boolean)
+      .join(' · '),
+    liveScores: matches
+      .filter((other) => other.status === 'in_progress')
+      .map((liveMatch) => describeScore(competition, liveMatch)),
+  };
 }
 
-/** Replaces the page's title with the Open Graph tags that chat apps read. */
-export function insertLinkPreview(
-  html: string,
-  { title, description }: LinkPreview,
-  publicUrl: string,
-): string {
+/** The Open Graph tags that chat apps read, and a prefetch of the view that the app will request. */
+function renderHeadTags({ title, description, code }: LinkPreview, publicUrl: string): string {
   const properties = {
     'og:site_name': 'Vilacopa',
     'og:type': 'website',
@@ -53,13 +66,27 @@ export function insertLinkPreview(
     'og:description': description,
     'og:image': `${publicUrl}/link-preview.png`,
   };
-  const tags = [
+  return [
     `<title>${escapeHtml(title)}</title>`,
     `<meta name="description" content="${escapeHtml(description)}">`,
     ...Object.entries(properties).map(
       ([property, content]) => `<meta property="${property}" content="${escapeHtml(content)}">`,
     ),
-  ];
-  // A replacer function, because a replacement string would expand `$&` in a championship's name.
-  return html.replace(/<title>.*?<\/title>/, () => tags.join('\n'));
+    code
+      ? `<link rel="prefetch" href="${buildEndpointPath('getChampionshipView', { params: { code } })}">`
+      : '',
+  ].join('\n');
+}
+
+/** Displayed while the script downloads; the app replaces it. */
+function renderPlaceholder({ title, description, liveScores }: LinkPreview): string {
+  const scores = liveScores.map((score) => `<h2>${escapeHtml(score)}</h2>`).join('');
+  return `<main id="placeholder"><h1>${escapeHtml(title)}</h1><p>${escapeHtml(description)}</p>${scores}<progress></progress></main>`;
+}
+
+export function insertLinkPreview(html: string, preview: LinkPreview, publicUrl: string): string {
+  // Replacer functions, because a replacement string would expand `$&` in a championship's name.
+  return html
+    .replace(/<title>.*?<\/title>/, () => renderHeadTags(preview, publicUrl))
+    .replace('<div id="root">', (rootTag) => rootTag + renderPlaceholder(preview));
 }

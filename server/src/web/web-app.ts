@@ -5,6 +5,7 @@ import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { DomainError } from '@vilacopa/engine/errors';
 import { extractChampionshipCode } from '@vilacopa/engine/lifecycle';
 import type { Competition } from '@vilacopa/engine/model';
+import { getRequestLanguage } from '../http/language';
 import { SnapshotCache } from '../live/snapshot-cache';
 import { describeLink, insertLinkPreview } from './link-preview';
 
@@ -53,7 +54,7 @@ export async function registerWebApp(
     fastify.get<{ Params: { code?: string; matchId?: string } }>(route, async (request, reply) => {
       const competition = await findCompetition(cache, request.params.code ?? '');
       // The crawlers of chat apps often send no language, and the audience is Brazilian.
-      const language = request.headers['accept-language']?.startsWith('en') ? 'en' : 'pt-BR';
+      const language = getRequestLanguage(request, 'pt-BR');
       const preview = describeLink(competition, request.params.matchId, language);
       return reply
         .type('text/html; charset=utf-8')

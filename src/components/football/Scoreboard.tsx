@@ -2,7 +2,7 @@ import { getMatchPhase } from '@vilacopa/engine/match';
 import type { Competition, Match, Team } from '@vilacopa/engine/model';
 import { countTeamCards } from '@vilacopa/engine/result';
 import { findTeam } from '@vilacopa/engine/view';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Caption, Card, Column, Row, Text } from '@/components/kit';
@@ -12,7 +12,13 @@ import { Crest } from './Crest';
 import { EventCount } from './EventIcon';
 import { MatchBadge } from './StatusBadges';
 
-function TeamColumn({ team, match }: { team: Team | undefined; match: Match }) {
+const TeamColumn = memo(function TeamColumn({
+  team,
+  redCardCount,
+}: {
+  team: Team | undefined;
+  redCardCount: number;
+}) {
   const { t } = useTranslation();
   return (
     <Column gap="xs" grow style={styles.centered}>
@@ -20,10 +26,10 @@ function TeamColumn({ team, match }: { team: Team | undefined; match: Match }) {
       <Text variant="strong" align="center" style={styles.teamName}>
         {team?.name ?? t('match.undecided')}
       </Text>
-      {team && <EventCount type="red" count={countTeamCards(match.events, team.id, 'red')} />}
+      <EventCount type="red" count={redCardCount} />
     </Column>
   );
-}
+});
 
 function ScoreCaption({ match }: { match: Match }) {
   const { t } = useTranslation();
@@ -50,6 +56,8 @@ export function Scoreboard({
   const [home, away] = [match.homeTeamId, match.awayTeamId].map((teamId) =>
     findTeam(competition, teamId),
   );
+  const countRedCards = (team: Team | undefined) =>
+    team ? countTeamCards(match.events, team.id, 'red') : 0;
   return (
     <Card variant="detail" style={styles.card}>
       <Row gap="none">
@@ -61,7 +69,7 @@ export function Scoreboard({
         ))}
       </Row>
       <Row style={styles.body}>
-        <TeamColumn team={home} match={match} />
+        <TeamColumn team={home} redCardCount={countRedCards(home)} />
         <Column gap="none" style={styles.centered}>
           <MatchBadge match={match} halfMinutes={competition.halfMinutes} />
           <Text
@@ -76,7 +84,7 @@ export function Scoreboard({
           </Text>
           <ScoreCaption match={match} />
         </Column>
-        <TeamColumn team={away} match={match} />
+        <TeamColumn team={away} redCardCount={countRedCards(away)} />
       </Row>
       {children}
     </Card>

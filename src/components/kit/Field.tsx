@@ -1,5 +1,5 @@
 import { createElement, use, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { getFontStack } from '@/theme/fonts';
 import { colors, fontFamilies, radii, sizes } from '@/theme/tokens';
 import { ChipGroup, type ChipGroupProps } from './Chips';
@@ -37,7 +37,9 @@ export function BareInput({ style, ...props }: InputProps) {
   return createElement(use(TextInputContext), {
     keyboardAppearance: 'dark',
     placeholderTextColor: colors.textMuted,
-    selectionColor: colors.link,
+    // Android paints the selection in this exact colour, behind white text.
+    selectionColor: Platform.OS === 'android' ? colors.action : colors.link,
+    cursorColor: colors.link,
     style: [fieldStyles.text, style],
     ...props,
   });

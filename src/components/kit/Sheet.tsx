@@ -5,9 +5,11 @@ import BottomSheet, {
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, useEffect, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   Platform,
   Pressable,
   StyleSheet,
@@ -68,6 +70,8 @@ function SheetHandle() {
  */
 export function withPortal<Props extends object>(SheetComponent: ComponentType<Props>) {
   return function SheetPortal(props: Props) {
+    // A link or an expired session can push a screen while a sheet is open.
+    if (!useIsFocused()) return null;
     return (
       <Portal>
         <SheetComponent {...props} />
@@ -96,6 +100,8 @@ export function Sheet({
   }
   useBackAction(requestClose);
   useEffect(() => {
+    // The sheet observes only later keyboard events, so it would open behind a visible keyboard.
+    Keyboard.dismiss();
     useOpenSheetCount.setState((count) => count + 1);
     return () => useOpenSheetCount.setState((count) => count - 1);
   }, []);
@@ -104,6 +110,7 @@ export function Sheet({
     <GestureHandlerRootView
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={requestClose}
       style={StyleSheet.absoluteFill}

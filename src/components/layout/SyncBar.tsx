@@ -43,15 +43,20 @@ export function SyncBar() {
   const content = (
     <>
       <Icon name={status.icon} size={16} color={colors.textInverse} />
-      <Text variant="captionStrong" color="textInverse" aria-live="polite">
+      <Text variant="captionStrong" color="textInverse">
         {status.label}
       </Text>
     </>
   );
-  if (pendingCount === 0) return <View style={style}>{content}</View>;
+  if (pendingCount === 0)
+    return (
+      <View aria-live="polite" style={style}>
+        {content}
+      </View>
+    );
   return (
     <>
-      <Touchable onPress={() => setIsSheetOpen(true)} style={style}>
+      <Touchable aria-live="polite" onPress={() => setIsSheetOpen(true)} style={style}>
         {content}
         <Icon name="forward" size={16} color={colors.textInverse} />
       </Touchable>

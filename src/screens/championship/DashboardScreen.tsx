@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { Column } from '@/components/kit';
 import type { DashboardTabParams } from '@/navigation/types';
-import { UpdateWhenFocused, withChampionship, type ViewProps } from '@/navigation/withChampionship';
+import { withChampionship, type ViewProps } from '@/navigation/withChampionship';
 import { BracketTab } from '@/screens/bracket/BracketTab';
 import { MatchesTab } from '@/screens/schedule/MatchesTab';
 import { StandingsTab } from '@/screens/standings/StandingsTab';
@@ -10,8 +11,18 @@ import { TeamsTab } from '@/screens/teams/TeamsTab';
 import { DashboardHeader } from './DashboardHeader';
 import { DashboardTabBar } from './DashboardTabBar';
 import { NextStepBar } from './NextStepBar';
+import { TabPanel } from './TabPanel';
 
 const Tab = createBottomTabNavigator<DashboardTabParams>();
+
+// Memoized, because the navigator renders every tab again on each switch.
+const TABS = {
+  Matches: memo(MatchesTab),
+  Standings: memo(StandingsTab),
+  Bracket: memo(BracketTab),
+  Stats: memo(StatsTab),
+  Teams: memo(TeamsTab),
+};
 
 export const DashboardScreen = withChampionship(function Dashboard({ view }: ViewProps) {
   return (
@@ -19,8 +30,8 @@ export const DashboardScreen = withChampionship(function Dashboard({ view }: Vie
       <DashboardHeader view={view} />
       <Tab.Navigator
         backBehavior="none"
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <UpdateWhenFocused>{children}</UpdateWhenFocused>}
+        screenOptions={{ headerShown: false, lazy: false }}
+        screenLayout={({ children }) => <TabPanel>{children}</TabPanel>}
         tabBar={(props) => (
           <>
             <NextStepBar view={view} isMatchesTab={props.state.index === 0} />
@@ -28,13 +39,13 @@ export const DashboardScreen = withChampionship(function Dashboard({ view }: Vie
           </>
         )}
       >
-        <Tab.Screen name="Matches">{() => <MatchesTab view={view} />}</Tab.Screen>
+        <Tab.Screen name="Matches">{() => <TABS.Matches view={view} />}</Tab.Screen>
         {view.format === 'groups_knockout' && (
-          <Tab.Screen name="Standings">{() => <StandingsTab view={view} />}</Tab.Screen>
+          <Tab.Screen name="Standings">{() => <TABS.Standings view={view} />}</Tab.Screen>
         )}
-        <Tab.Screen name="Bracket">{() => <BracketTab view={view} />}</Tab.Screen>
-        <Tab.Screen name="Stats">{() => <StatsTab view={view} />}</Tab.Screen>
-        <Tab.Screen name="Teams">{() => <TeamsTab view={view} />}</Tab.Screen>
+        <Tab.Screen name="Bracket">{() => <TABS.Bracket view={view} />}</Tab.Screen>
+        <Tab.Screen name="Stats">{() => <TABS.Stats view={view} />}</Tab.Screen>
+        <Tab.Screen name="Teams">{() => <TABS.Teams view={view} />}</Tab.Screen>
       </Tab.Navigator>
     </Column>
   );

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Row, Text, Touchable } from '@/components/kit';
@@ -13,35 +14,42 @@ const TAB_ICONS = {
   Teams: 'shield',
 } as const;
 
-export function DashboardTabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface TabButtonProps {
+  name: keyof DashboardTabParams;
+  isSelected: boolean;
+  onSelect: (name: string) => void;
+}
+
+const TabButton = memo(function TabButton({ name, isSelected, onSelect }: TabButtonProps) {
   const { t } = useTranslation();
+  const color = isSelected ? 'link' : 'textMuted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={[styles.tab, isSelected && styles.selected]}
+    >
+      <Icon name={TAB_ICONS[name]} size={22} color={colors[color]} />
+      <Text variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {t(`tab.${name}`)}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function DashboardTabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <Row gap="none" role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof DashboardTabParams;
-          const isSelected = index === state.index;
-          const color = isSelected ? 'link' : 'textMuted';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
-              style={[styles.tab, isSelected && styles.selected]}
-            >
-              <Icon name={TAB_ICONS[name]} size={22} color={colors[color]} />
-              <Text
-                variant="captionStrong"
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
-              >
-                {t(`tab.${name}`)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ name }, index) => (
+          <TabButton
+            key={name}
+            name={name as keyof DashboardTabParams}
+            isSelected={index === state.index}
+            onSelect={navigation.navigate}
+          />
+        ))}
       </Row>
     </View>
   );

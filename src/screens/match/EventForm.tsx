@@ -112,6 +112,9 @@ export function EventFields({ children, ...props }: EventFieldsProps & { childre
         getLabel={(option) => t(`eventShort.${option}`)}
         onChange={(option) => form.setValue('type', option, { shouldDirty: true })}
       />
+      {type === 'note' && (
+        <FormTextField control={control} name="text" label={t('eventForm.text')} multiline />
+      )}
       <ChoiceField
         label={t('eventForm.team')}
         hint={type === 'own_goal' ? t('eventForm.ownGoalHint') : undefined}
@@ -129,9 +132,7 @@ export function EventFields({ children, ...props }: EventFieldsProps & { childre
           {timeState.error.message}
         </Caption>
       )}
-      {type === 'note' && (
-        <FormTextField control={control} name="text" label={t('eventForm.text')} multiline />
-      )}
+
       {children}
       <PlayerField
         {...props}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Caption, requestConfirmation, Row } from '@/components/kit';
 import { useRecordAction } from '@/queries/match-commands';
+import { useRuntime } from '@/runtime/context';
 import { AddEventSheet } from './AddEventSheet';
 import type { MatchProps } from './match-props';
 import { MatchPad } from './MatchPad';
@@ -42,7 +43,19 @@ function FinishedControls({ view, match }: MatchProps) {
 export function MatchControls({ view, match }: MatchProps) {
   const { t } = useTranslation();
   const recordAction = useRecordAction(view.code, match.id);
+  const runtime = useRuntime();
   const [isTranscribing, setIsTranscribing] = useState(false);
+
+  function startTranscription(): void {
+    // Dated at the kickoff, because suspensions follow the order in which matches were played.
+    const startedAtMs = Math.min(
+      runtime.getServerTime(),
+      match.kickoff ? Date.parse(match.kickoff) : Infinity,
+    );
+    setIsTranscribing(
+      recordAction({ kind: 'startMatch', createdAt: new Date(startedAtMs).toISOString() }),
+    );
+  }
 
   if (match.status === 'finished') return <FinishedControls view={view} match={match} />;
   if (match.status === 'in_progress') {
@@ -69,7 +82,7 @@ export function MatchControls({ view, match }: MatchProps) {
         variant="secondary"
         icon="paste"
         label={t('pad.transcribe')}
-        onPress={() => setIsTranscribing(recordAction({ kind: 'startMatch' }))}
+        onPress={startTranscription}
       />
       <Button
         grow

@@ -1,5 +1,5 @@
 import { buildMatchPath } from '@vilacopa/contract/links';
-import { canCancelStart, canRecordWalkover } from '@vilacopa/engine/match';
+import { canCancelStart, canRecordWalkover, requiresWinner } from '@vilacopa/engine/match';
 import type { AbsentSide } from '@vilacopa/engine/model';
 import { involvesTeam, SIDES } from '@vilacopa/engine/result';
 import { getTeam } from '@vilacopa/engine/view';
@@ -40,7 +40,7 @@ const WalkoverSheet = withPortal(function WalkoverSheet({ view, match, onClose }
             />
           );
         })}
-        {match.stage === 'group' && (
+        {!requiresWinner(match) && (
           <ListRow
             icon="ban"
             title={t('walkover.both')}

@@ -10,7 +10,7 @@ import { EventIcon } from '@/components/football/EventIcon';
 import { Button, Column, Icon, requestConfirmation, Row, Text, Touchable } from '@/components/kit';
 import { describeEvent, describeMatch } from '@/i18n/football';
 import { playSelectionHaptic } from '@/motion/haptics';
-import { useRecordAction } from '@/queries/match-commands';
+import { useRecordAction, useSubmitAction } from '@/queries/match-commands';
 import { getTeamPalette } from '@/theme/team-palette';
 import { colors, radii, sizes, spacing } from '@/theme/tokens';
 import { AddEventSheet } from './AddEventSheet';
@@ -62,6 +62,7 @@ const TeamPad = memo(function TeamPad({
 export function MatchPad({ view, match }: MatchProps) {
   const { t } = useTranslation();
   const recordAction = useRecordAction(view.code, match.id);
+  const submitAction = useSubmitAction(view.code, match.id);
   const [quickEvent, setQuickEvent] = useState<QuickEvent | null>(null);
   const [openSheet, setOpenSheet] = useState<'event' | 'penalties' | null>(null);
   const latestEvent = findLatestEvent(match.events);
@@ -137,7 +138,12 @@ export function MatchPad({ view, match }: MatchProps) {
         />
       )}
       {openSheet === 'event' && <AddEventSheet {...sheetProps} />}
-      {openSheet === 'penalties' && <PenaltiesSheet {...sheetProps} />}
+      {openSheet === 'penalties' && (
+        <PenaltiesSheet
+          {...sheetProps}
+          onSubmit={(penalties) => submitAction({ kind: 'finishMatch', ...penalties })}
+        />
+      )}
     </>
   );
 }

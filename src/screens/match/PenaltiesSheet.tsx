@@ -7,7 +7,6 @@ import { Sheet, withPortal } from '@/components/kit/Sheet';
 import { FormTextField } from '@/forms/FormFields';
 import { useSchemaForm } from '@/forms/useSchemaForm';
 import { describeMatch, getTeamName } from '@/i18n/football';
-import { useSubmitAction } from '@/queries/match-commands';
 import type { MatchSheetProps } from './match-props';
 
 const penaltyTextSchema = z
@@ -18,17 +17,20 @@ const penaltyTextSchema = z
 
 const penaltiesFormSchema = z.object({ homePens: penaltyTextSchema, awayPens: penaltyTextSchema });
 
+export type Penalties = z.output<typeof penaltiesFormSchema>;
+
 export const PenaltiesSheet = withPortal(function PenaltiesSheet({
   view,
   match,
+  onSubmit,
   onClose,
-}: MatchSheetProps) {
+}: MatchSheetProps & { onSubmit: (penalties: Penalties) => void }) {
   const { t } = useTranslation();
-  const submitAction = useSubmitAction(view.code, match.id);
+
   const { control, submitForm, isDirty } = useSchemaForm(
     penaltiesFormSchema,
     { homePens: '', awayPens: '' },
-    (penalties) => submitAction({ kind: 'finishMatch', ...penalties }),
+    onSubmit,
   );
   return (
     <Sheet

@@ -1,10 +1,5 @@
 import { applyMatchCommand, getMatch } from '@vilacopa/engine/match';
-import type {
-  ChampionshipView,
-  EventInput,
-  MatchAction,
-  MatchCommand,
-} from '@vilacopa/engine/model';
+import type { ChampionshipView, EventInput, MatchCommand } from '@vilacopa/engine/model';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -18,20 +13,18 @@ import {
   requestConfirmation,
   Row,
   SectionTitle,
+  showErrorToast,
   Text,
 } from '@/components/kit';
 import { Sheet, withPortal } from '@/components/kit/Sheet';
 import { describeEvent, getTeamName, joinDetails } from '@/i18n/football';
 import { createCommand, showStorageError } from '@/queries/match-commands';
 import { usePendingItems, useRuntime } from '@/runtime/context';
+import { applyAutomaticFix, findRejectionFix, type RejectionFix } from '@/runtime/rejection-fixes';
 import type { Rejection } from '@/store/command-queue';
 import { EventFields, useEventForm } from './EventForm';
-
-/** The command that must precede the rejected one, if the match's status was the cause. */
-const PREREQUISITE_BY_ERROR_CODE: Record<string, MatchAction> = {
-  match_finished: { kind: 'reopenMatch' },
-  match_not_started: { kind: 'startMatch' },
-};
+import type { MatchSheetProps } from './match-props';
+import { PenaltiesSheet, type Penalties } from './PenaltiesSheet';
 
 function describeCommand(
   view: ChampionshipView | null | undefined,
@@ -56,9 +49,14 @@ function RejectionCard({ rejection, onEdit }: { rejection: Rejection; onEdit: ()
   const runtime = useRuntime();
   const { command, championshipCode } = rejection.item;
   const { title, subtitle } = describeCommand(runtime.views.getView(championshipCode), command);
-  const prerequisite = PREREQUISITE_BY_ERROR_CODE[rejection.error.code];
-  const applyFix = (fix: MatchCommand) =>
-    runtime.queue.fixRejection(rejection, fix).catch(showStorageError);
+  const fix = findRejectionFix(rejection);
+
+  function applyFix(selectedFix: RejectionFix): void {
+    if (selectedFix === 'editEvent' || selectedFix === 'enterPenalties') return onEdit();
+    applyAutomaticFix(runtime, rejection, selectedFix, (action) =>
+      createCommand(runtime, command.matchId, action),
+    ).catch(showErrorToast);
+  }
 
   async function confirmDiscard(): Promise<void> {
     const request = {
@@ -76,21 +74,7 @@ function RejectionCard({ rejection, onEdit }: { rejection: Rejection; onEdit: ()
       <Text variant="heading">{title}</Text>
       <Caption>{subtitle}</Caption>
       <Notice tone="danger" message={rejection.error.message} />
-      {prerequisite && (
-        <Button
-          label={t('sync.fixWith', { action: t(`command.${prerequisite.kind}`) })}
-          onPress={() => applyFix(createCommand(runtime, command.matchId, prerequisite))}
-        />
-      )}
-      {!prerequisite && 'type' in command && (
-        <Button icon="edit" label={t('sync.fix')} onPress={onEdit} />
-      )}
-      {command.kind === 'undoEvent' && rejection.error.code === 'event_not_latest' && (
-        <Button
-          label={t('sync.removeAnyway')}
-          onPress={() => applyFix({ ...command, kind: 'removeEvent' })}
-        />
-      )}
+      {fix && <Button label={t(`rejectionFix.${fix}`)} onPress={() => applyFix(fix)} />}
       <Row>
         <Button grow variant="danger" label={t('common.discard')} onPress={confirmDiscard} />
         <Button
@@ -104,32 +88,57 @@ function RejectionCard({ rejection, onEdit }: { rejection: Rejection; onEdit: ()
   );
 }
 
-interface FixEventSheetProps {
-  view: ChampionshipView;
-  rejection: Rejection;
-  command: MatchCommand & EventInput;
-  onClose: () => void;
+interface FixEventSheetProps extends MatchSheetProps {
+  input: EventInput;
+  message: string;
+  onSubmit: (input: EventInput) => void;
 }
 
-function FixEventSheet({ view, rejection, command, onClose }: FixEventSheetProps) {
-  const { queue } = useRuntime();
-  const { form, submitForm, isDirty } = useEventForm(command, (input) => {
-    // The event was recorded before this device knew of later red cards.
-    const fixedCommand = { ...command, ...input, missed: true };
-    applyMatchCommand(view, fixedCommand);
-    queue.fixRejection(rejection, fixedCommand).catch(showStorageError);
-    onClose();
-  });
+function FixEventSheet({ view, match, input, message, onSubmit, onClose }: FixEventSheetProps) {
+  const { form, submitForm, isDirty } = useEventForm(input, onSubmit);
   return (
     <Sheet
       title={t('command.editEvent')}
-      subtitle={rejection.error.message}
+      subtitle={message}
       isDirty={isDirty}
       onClose={onClose}
       footer={<Button grow label={t('common.save')} onPress={submitForm} />}
     >
-      <EventFields view={view} match={getMatch(view, command.matchId)} form={form} allowsSentOff />
+      <EventFields view={view} match={match} form={form} allowsSentOff />
     </Sheet>
+  );
+}
+
+/** Edits the rejected event, or the penalties of a rejected finish, against the server's view. */
+function RejectionEditor({
+  view,
+  rejection,
+  onClose,
+}: {
+  view: ChampionshipView;
+  rejection: Rejection;
+  onClose: () => void;
+}) {
+  const { queue } = useRuntime();
+  const { command } = rejection.item;
+  const sheetProps = { view, match: getMatch(view, command.matchId), onClose };
+
+  function submitChanges(changes: object): void {
+    const fixedCommand = { ...command, ...changes };
+    applyMatchCommand(view, fixedCommand);
+    queue.fixRejection(rejection, fixedCommand).catch(showStorageError);
+    onClose();
+  }
+
+  if (!('type' in command)) return <PenaltiesSheet {...sheetProps} onSubmit={submitChanges} />;
+  // `missed`, because the event was recorded before this device knew of later red cards.
+  return (
+    <FixEventSheet
+      {...sheetProps}
+      input={command}
+      message={rejection.error.message}
+      onSubmit={(input) => submitChanges({ ...input, missed: true })}
+    />
   );
 }
 
@@ -140,16 +149,8 @@ export const QueueSheet = withPortal(function QueueSheet({ onClose }: { onClose:
   const [isEditing, setIsEditing] = useState(false);
 
   const rejectedView = rejection && views.getView(rejection.item.championshipCode);
-  if (isEditing && rejectedView && 'type' in rejection.item.command) {
-    return (
-      <FixEventSheet
-        view={rejectedView}
-        rejection={rejection}
-        command={rejection.item.command}
-        onClose={onClose}
-      />
-    );
-  }
+  if (isEditing && rejectedView)
+    return <RejectionEditor view={rejectedView} rejection={rejection} onClose={onClose} />;
   return (
     <Sheet
       title={t('sync.title')}

@@ -1,7 +1,7 @@
 import { SIDES } from '@vilacopa/engine/result';
 import { findTeam } from '@vilacopa/engine/view';
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { useDeferredValue, useEffect, useState } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/kit';
 import { describeMatch } from '@/i18n/football';
 import { Confetti } from '@/motion/Confetti';
@@ -30,13 +30,20 @@ export function ScoreFeedback({ view, match }: MatchProps) {
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement]);
 
-  const scoringTeam = findTeam(view, lastScore.scoringTeamId);
+  // Deferred, so that mounting the animation does not delay the new score.
+  const celebratedScore = useDeferredValue(lastScore);
+  const scoringTeam = findTeam(view, celebratedScore.scoringTeamId);
   return (
     <>
-      {scoringTeam && <Confetti key={homeGoals + awayGoals} color={scoringTeam.colour} />}
-      <Text aria-live="polite" style={styles.visuallyHidden}>
-        {announcement}
-      </Text>
+      {scoringTeam && (
+        <Confetti
+          key={celebratedScore.homeGoals + celebratedScore.awayGoals}
+          color={scoringTeam.colour}
+        />
+      )}
+      <View aria-live="polite" collapsable={false} style={styles.visuallyHidden}>
+        <Text>{announcement}</Text>
+      </View>
     </>
   );
 }

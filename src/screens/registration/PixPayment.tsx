@@ -94,7 +94,7 @@ export function PixPayment({
 }
 
 const styles = StyleSheet.create({
-  amount: { fontSize: 42, lineHeight: 52 },
+  amount: { fontSize: 42, marginVertical: -15 },
   code: { padding: 12, borderRadius: radii.md, backgroundColor: colors.background },
   qrCode: { alignSelf: 'center', borderRadius: radii.md, overflow: 'hidden' },
 });

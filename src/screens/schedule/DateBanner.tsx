@@ -77,7 +77,12 @@ export function DateBanner({ dates, liveDates, selectedDate, today, onSelect }: 
 
 const styles = StyleSheet.create({
   banner: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center' },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 12 },
+  chips: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: 12,
+    paddingBottom: spacing.xs,
+  },
   chip: {
     alignItems: 'center',
     minHeight: 54,

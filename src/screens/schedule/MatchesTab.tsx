@@ -10,6 +10,7 @@ import { SCROLL_PROPS } from '@/components/layout/Screen';
 import { useToday } from '@/hooks/useServerTime';
 import type { ViewProps } from '@/navigation/withChampionship';
 import { Overview } from '@/screens/championship/Overview';
+import { MyEntries } from '@/screens/registration/MyEntries';
 import { spacing } from '@/theme/tokens';
 import { DateBanner } from './DateBanner';
 
@@ -50,8 +51,14 @@ export function MatchesTab({ view }: ViewProps) {
           .filter((match) => getMatchDate(match) === selectedDate)
           .sort(compareMatches)}
         initialNumToRender={5}
+        maxToRenderPerBatch={4}
+        windowSize={5}
         ListHeaderComponent={
-          view.status === 'finished' ? <ChampionCard competition={view} /> : null
+          view.status === 'finished' ? (
+            <ChampionCard competition={view} />
+          ) : (
+            <MyEntries view={view} />
+          )
         }
         renderItem={({ item }) => <MatchCard competition={view} match={item} />}
       />

@@ -50,6 +50,7 @@ export function StandingsTab({ view }: ViewProps) {
       columnWrapperStyle={isWide ? styles.columns : undefined}
       initialNumToRender={2}
       maxToRenderPerBatch={1}
+      windowSize={7}
       data={view.groups}
       ListHeaderComponent={view.groups.length > 0 ? header : null}
       ListEmptyComponent={

@@ -16,6 +16,7 @@ export function TeamsTab({ view }: ViewProps) {
       {...SCROLL_PROPS}
       contentContainerStyle={[SCROLL_PROPS.contentContainerStyle, styles.list]}
       data={view.teams}
+      windowSize={3}
       ListEmptyComponent={
         <EmptyState
           icon="shield"

@@ -80,6 +80,11 @@ export const REGISTRATION_ERRORS: Record<RegistrationErrorCode, ErrorDefinition>
     en: 'This team is already registered in this championship',
     'pt-BR': 'Este time já está inscrito neste campeonato',
   },
+  team_withdrawn: {
+    status: 409,
+    en: 'This team withdrew. Its manager can register it again',
+    'pt-BR': 'Este time desistiu. O responsável pode inscrevê-lo de novo',
+  },
   duplicate_txid: {
     status: 409,
     field: 'txid',

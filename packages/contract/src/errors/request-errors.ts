@@ -47,6 +47,11 @@ export const REQUEST_ERRORS: Record<RequestErrorCode, ErrorDefinition> = {
     en: 'This address does not accept mail. Check the spelling',
     'pt-BR': 'Este endereço não recebe e-mails. Confira o que digitou',
   },
+  concurrent_deletion: {
+    status: 409,
+    en: 'This was deleted a moment ago',
+    'pt-BR': 'Isto acabou de ser excluído',
+  },
   rate_limited: {
     status: 429,
     en: 'Too many requests. Wait a minute and try again',

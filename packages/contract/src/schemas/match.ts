@@ -33,7 +33,7 @@ export const eventInputSchema = z.object({
 
 const eventCommandSchema = commandSchema.extend(eventInputSchema.shape);
 
-export const addEventSchema = eventCommandSchema.extend({ missed: z.boolean().optional() });
+export const addEventSchema = eventCommandSchema.extend({ missed: z.boolean().nullish() });
 export const editEventSchema = eventCommandSchema.extend({ eventId: idSchema });
 export const eventReferenceSchema = commandSchema.extend({ eventId: idSchema });
 export const recordWalkoverSchema = commandSchema.extend({ absentSide: z.enum(ABSENT_SIDES) });

@@ -24,11 +24,11 @@ export function listTeamMatches(competition: Competition, teamId: string): Match
     );
 }
 
-/** Returns the status, by player id, that the team's players carry into the match `matchId`. */
+/** Returns the status, by player id, that the team's players carry into `matchId`, or past their last match. */
 export function computeDiscipline(
   competition: Competition,
   teamId: string,
-  matchId: string,
+  matchId: string | undefined,
 ): Map<string, DisciplineStatus> {
   const { yellowCardLimit } = competition;
   const yellowCounts = new Map<string, number>();
@@ -59,13 +59,14 @@ export function computeDiscipline(
   return statuses;
 }
 
-/** The statuses for the team's next scheduled match; empty if it has none. */
+/** The statuses for the team's next match, even if it is not generated yet; empty once the team is out. */
 export function computeNextMatchDiscipline(
   competition: Competition,
   teamId: string,
 ): Map<string, DisciplineStatus> {
-  const nextMatch = listTeamMatches(competition, teamId).find(
-    ({ status }) => status === 'scheduled',
-  );
-  return nextMatch ? computeDiscipline(competition, teamId, nextMatch.id) : new Map();
+  const matches = listTeamMatches(competition, teamId);
+  const mayPlayAgain =
+    competition.status === 'group_stage' || matches.some(({ status }) => status !== 'finished');
+  const nextMatch = matches.find(({ status }) => status === 'scheduled');
+  return mayPlayAgain ? computeDiscipline(competition, teamId, nextMatch?.id) : new Map();
 }

@@ -10,6 +10,7 @@ export type RegistrationErrorCode =
   | 'team_count_below_approved'
   | 'entry_not_found'
   | 'team_already_registered'
+  | 'team_withdrawn'
   | 'duplicate_txid'
   | 'payment_required'
   | 'entry_approved'

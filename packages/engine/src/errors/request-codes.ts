@@ -7,6 +7,7 @@ export type RequestErrorCode =
   | 'too_many_sign_in_codes'
   | 'mail_unavailable'
   | 'mail_recipient_rejected'
+  | 'concurrent_deletion'
   | 'rate_limited'
   | 'route_not_found'
   | 'malformed_request'

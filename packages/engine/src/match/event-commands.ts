@@ -65,7 +65,7 @@ export function addEvent(
     ...parseEventInput(
       command,
       match,
-      players.filter((player) => !player.archived),
+      players.filter((player) => !player.archived || command.missed),
     ),
     automatic: false,
     sequence: (findLatestEvent(match.events)?.sequence ?? 0) + 1,

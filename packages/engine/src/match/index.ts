@@ -8,4 +8,9 @@ export {
   type PlayerMatchState,
 } from './event-log';
 export * from './match-time';
-export { canCancelStart, canRecordWalkover, requiresPenalties } from './status-commands';
+export {
+  canCancelStart,
+  canRecordWalkover,
+  requiresPenalties,
+  requiresWinner,
+} from './status-commands';

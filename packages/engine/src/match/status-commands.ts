@@ -41,8 +41,12 @@ export function startSecondHalf(match: Match, secondHalfAt: string): Match {
   return { ...match, secondHalfAt };
 }
 
+export function requiresWinner(match: Match): boolean {
+  return match.stage !== 'group';
+}
+
 export function requiresPenalties(match: Match): boolean {
-  return match.stage !== 'group' && match.homeGoals === match.awayGoals;
+  return requiresWinner(match) && match.homeGoals === match.awayGoals;
 }
 
 export function finishMatch(
@@ -76,7 +80,7 @@ export function recordWalkover(match: Match, absentSide: AbsentSide, fullTimeAt:
   if (match.status === 'finished') throw new DomainError('match_finished');
   assertTeamsKnown(match);
   if (!canRecordWalkover(match)) throw new DomainError('match_has_events');
-  if (absentSide === 'both' && match.stage !== 'group')
+  if (absentSide === 'both' && requiresWinner(match))
     throw new DomainError('knockout_winner_required');
   return {
     ...match,

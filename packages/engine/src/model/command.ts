@@ -16,7 +16,7 @@ export type MatchAction =
   | { kind: 'cancelStart' }
   | { kind: 'startHalfTime' }
   | { kind: 'startSecondHalf' }
-  | ({ kind: 'addEvent'; missed?: boolean } & EventInput)
+  | ({ kind: 'addEvent'; missed?: boolean | null } & EventInput)
   | ({ kind: 'editEvent'; eventId: string } & EventInput)
   | { kind: 'removeEvent'; eventId: string }
   | { kind: 'undoEvent'; eventId: string }

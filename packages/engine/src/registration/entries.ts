@@ -35,10 +35,13 @@ export function createEntry(
   context: CreateEntryContext,
 ): Entry {
   const { championship, existingEntries, now } = context;
-  if (existingEntries.some(({ teamId }) => teamId === fields.teamId))
+  const previousEntry = existingEntries.find(({ teamId }) => teamId === fields.teamId);
+  if (previousEntry && !isWithdrawn(previousEntry))
     throw new DomainError('team_already_registered');
   const registrationError = findRegistrationError(championship, now);
   if (registrationError) throw registrationError;
+  // A team that returns after withdrawing keeps its payment.
+  if (previousEntry) return { ...previousEntry, approval: 'pending' };
   if (existingEntries.some(({ txid }) => txid === fields.txid))
     throw new DomainError('duplicate_txid');
   const hasFee = championship.feeCents > 0;
@@ -78,6 +81,7 @@ function assertManagerChange(
 function assertApprovalChange(entry: Entry, updated: Entry, championship: Championship): void {
   const wasApproved = entry.approval === 'approved';
   const isApproved = updated.approval === 'approved';
+  if (isWithdrawn(entry) && !isWithdrawn(updated)) throw new DomainError('team_withdrawn');
   if (wasApproved !== isApproved && isDrawn(championship)) throw new DomainError('already_drawn');
   if (isApproved && !isFeeSettled(updated))
     throw new DomainError(wasApproved ? 'entry_approved' : 'payment_required');
@@ -94,6 +98,8 @@ export function updateEntry(
     if (managerId !== userId) throw new DomainError('not_owner');
     assertManagerChange(entry, changes);
   }
+  if (managerId === null && changes.approval === 'approved')
+    throw new DomainError('team_withdrawn');
   const updated = { ...entry, ...changes };
   assertApprovalChange(entry, updated, championship);
   const isRejectionChanged = changes.approval !== undefined || changes.reason !== undefined;
@@ -118,11 +124,12 @@ export function isInDraw(entry: Entry, championship: Championship): boolean {
 
 /**
  * Returns null if the entry can be deleted. An entry with a payment is retained, rejected without
- * a reason, so that the organiser keeps the record needed for a refund.
+ * a reason, so that the organiser keeps the record needed for a refund. A rejection is retained too.
  */
 export function withdrawEntry(entry: Entry, championship: Championship): Entry | null {
   if (isInDraw(entry, championship))
     throw new DomainError('team_in_draw', { championshipName: championship.name });
+  if (entry.approval === 'rejected') return entry;
   return hasPayment(entry) ? { ...entry, approval: 'rejected', reason: null } : null;
 }
 

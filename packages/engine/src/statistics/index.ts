@@ -1,5 +1,5 @@
 import type { Competition, Statistics } from '../model';
-import { compareNames, compareStrings } from '../text';
+import { compareStrings, foldText } from '../text';
 
 export const FAIR_PLAY_POINTS = { yellow: 1, red: 3 } as const;
 
@@ -36,14 +36,16 @@ function getCardPoints({ yellow, red }: EventCounts): number {
 
 /** Sorts by ascending `getSortKey`, then by name. Equal keys share a rank. */
 function assignRanks<Item extends Named>(items: Item[], getSortKey: (item: Item) => number) {
-  const sorted = [...items].sort(
-    (left, right) =>
-      getSortKey(left) - getSortKey(right) ||
-      compareNames(left.name, right.name) ||
-      compareStrings(left.id, right.id),
-  );
-  const sortKeys = sorted.map(getSortKey);
-  return sorted.map((item) => ({ item, rank: sortKeys.indexOf(getSortKey(item)) + 1 }));
+  const sorted = items
+    .map((item) => ({ item, sortKey: getSortKey(item), foldedName: foldText(item.name) }))
+    .sort(
+      (left, right) =>
+        left.sortKey - right.sortKey ||
+        compareStrings(left.foldedName, right.foldedName) ||
+        compareStrings(left.item.id, right.item.id),
+    );
+  const sortKeys = sorted.map(({ sortKey }) => sortKey);
+  return sorted.map(({ item, sortKey }) => ({ item, rank: sortKeys.indexOf(sortKey) + 1 }));
 }
 
 export function computeStatistics(competition: Competition): Statistics {

@@ -1,4 +1,11 @@
-import { STAGES, type ChampionshipView, type Competition, type Group, type Match } from '../model';
+import {
+  STAGES,
+  type ChampionshipView,
+  type Competition,
+  type Group,
+  type GroupView,
+  type Match,
+} from '../model';
 import { rankGroup } from '../standings';
 import { computeStatistics } from '../statistics';
 import { compareNames, compareOptionalStrings, compareStrings } from '../text';
@@ -17,6 +24,10 @@ function sortMatches(matches: readonly Match[], groups: readonly Group[]): Match
   );
 }
 
+export function buildGroupView(competition: Competition, group: Group): GroupView {
+  return { ...group, standings: rankGroup(competition, group).rows };
+}
+
 /** Sorts every list into display order and derives the standings and statistics. */
 export function buildView(competition: Competition, version: number): ChampionshipView {
   const groups = [...competition.groups].sort((left, right) =>
@@ -28,7 +39,7 @@ export function buildView(competition: Competition, version: number): Championsh
     teams: [...competition.teams].sort(
       (left, right) => compareNames(left.name, right.name) || compareStrings(left.id, right.id),
     ),
-    groups: groups.map((group) => ({ ...group, standings: rankGroup(competition, group).rows })),
+    groups: groups.map((group) => buildGroupView(competition, group)),
     matches: sortMatches(competition.matches, groups),
     stats: computeStatistics(competition),
   };
