@@ -11,7 +11,7 @@ interface SessionState {
   isExpired: boolean;
 }
 
-export function isUnauthenticated(error: unknown): boolean {
+function isUnauthenticated(error: unknown): boolean {
   return error instanceof ApiError && error.status === 401;
 }
 

@@ -36,7 +36,7 @@ export type Tone = keyof typeof tones;
 
 export const spacing = { none: 0, xxs: 2, xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 export const radii = { sm: 4, md: 8, lg: 12, xl: 20, full: 999 } as const;
-export const durations = { fast: 120, normal: 200, slow: 320 } as const;
+export const durations = { normal: 200, slow: 320 } as const;
 export const sizes = {
   touchTarget: 44,
   control: 48,

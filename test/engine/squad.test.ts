@@ -67,6 +67,10 @@ test.each([
   expect(describeLines(`10 João\n${line}`)).toEqual([JOAO, expectedIssue]);
 });
 
+test('a name column keeps its digits', () => {
+  expect(describeLines('Camisa;Nome\n7;CR7')).toMatchObject(['heading', { name: 'CR7' }]);
+});
+
 test('marks both lines that share a number', () => {
   expect(describeLines('10 João\n10 Careca')).toEqual(['duplicateNumber', 'duplicateNumber']);
 });

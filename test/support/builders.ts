@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createMatch } from '@vilacopa/engine/draw';
 import {
   CHAMPIONSHIP_DEFAULTS,
   type Competition,
@@ -33,31 +34,13 @@ export function buildTeam(overrides: Partial<Team> = {}): Team {
 }
 
 export function buildMatch(overrides: Partial<Match> = {}): Match {
-  return {
+  return createMatch({
     id: randomUUID(),
     championshipId: CHAMPIONSHIP_ID,
     stage: 'group',
-    groupId: null,
     round: 1,
-    bracketSlot: null,
-    homeTeamId: null,
-    awayTeamId: null,
-    kickoff: null,
-    localKickoff: null,
-    venue: null,
-    status: 'scheduled',
-    homeGoals: 0,
-    awayGoals: 0,
-    homePens: null,
-    awayPens: null,
-    absentSide: null,
-    startedAt: null,
-    halfTimeAt: null,
-    secondHalfAt: null,
-    fullTimeAt: null,
-    events: [],
     ...overrides,
-  };
+  });
 }
 
 export function buildEvent(overrides: Partial<MatchEvent> = {}): MatchEvent {

@@ -7,7 +7,7 @@ import { findFreePort } from './server-process';
 import { createTestDatabase } from './test-database';
 
 /** Starts the server in this process, on its own database, with mail delivered to `inbox`. */
-export async function startTestServer(environment = {}) {
+async function startTestServer(environment = {}) {
   const database = await createTestDatabase();
   const inbox = new CodeInbox();
   const port = await findFreePort();

@@ -61,9 +61,9 @@ export function TeamLines({ match, isCompact, ...sides }: FixtureProps & { isCom
         {match && match.status !== 'scheduled' && (
           <Text variant={isCompact ? 'number' : 'numberLarge'} color={color}>
             {match[`${side}Goals`]}
-            {penalties !== null && ` (${penalties})`}
           </Text>
         )}
+        {penalties !== null && <Text variant="numberSmall" color={color}>{`(${penalties})`}</Text>}
       </Row>
     );
   });

@@ -12,7 +12,10 @@ import { Crest } from './Crest';
 import { EventCount } from './EventIcon';
 import { MatchBadge } from './StatusBadges';
 
-const TeamColumn = memo(function TeamColumn({
+const CREST_SIZE = 64;
+
+/** In a row of its own, so that a long name has half the card's width whatever the score. */
+const TeamName = memo(function TeamName({
   team,
   redCardCount,
 }: {
@@ -21,22 +24,17 @@ const TeamColumn = memo(function TeamColumn({
 }) {
   const { t } = useTranslation();
   return (
-    <Column gap="xs" grow style={styles.centered}>
-      <Crest team={team} size={58} />
-      <Text variant="strong" align="center" style={styles.teamName}>
+    <Row gap="xs" style={styles.teamName}>
+      <Text variant="strong" align="center">
         {team?.name ?? t('match.undecided')}
       </Text>
       <EventCount type="red" count={redCardCount} />
-    </Column>
+    </Row>
   );
 });
 
-function ScoreCaption({ match }: { match: Match }) {
+function PhaseCaption({ match }: { match: Match }) {
   const { t } = useTranslation();
-  if (match.homePens !== null)
-    return (
-      <Text variant="captionStrong">{`${t('match.penalties')} ${match.homePens}–${match.awayPens}`}</Text>
-    );
   const phase = getMatchPhase(match);
   const isRunning =
     match.status === 'in_progress' && (phase === 'firstHalf' || phase === 'secondHalf');
@@ -69,9 +67,12 @@ export function Scoreboard({
         ))}
       </Row>
       <Row style={styles.body}>
-        <TeamColumn team={home} redCardCount={countRedCards(home)} />
+        <Crest team={home} size={CREST_SIZE} />
         <Column gap="none" style={styles.centered}>
-          <MatchBadge match={match} halfMinutes={competition.halfMinutes} />
+          <Row>
+            <MatchBadge match={match} halfMinutes={competition.halfMinutes} />
+            <PhaseCaption match={match} />
+          </Row>
           <Text
             variant="score"
             testID="score"
@@ -82,9 +83,15 @@ export function Scoreboard({
               ? t('match.versus')
               : `${match.homeGoals} – ${match.awayGoals}`}
           </Text>
-          <ScoreCaption match={match} />
+          {match.homePens !== null && (
+            <Text variant="captionStrong">{`${t('match.penalties')} ${match.homePens}–${match.awayPens}`}</Text>
+          )}
         </Column>
-        <TeamColumn team={away} redCardCount={countRedCards(away)} />
+        <Crest team={away} size={CREST_SIZE} />
+      </Row>
+      <Row style={styles.names}>
+        <TeamName team={home} redCardCount={countRedCards(home)} />
+        <TeamName team={away} redCardCount={countRedCards(away)} />
       </Row>
       {children}
     </Card>
@@ -94,8 +101,20 @@ export function Scoreboard({
 const styles = StyleSheet.create({
   card: { backgroundColor: colors.surfaceRaised },
   stripe: { flex: 1, height: 4, backgroundColor: colors.track },
-  body: { alignItems: 'flex-start', paddingVertical: spacing.md, paddingHorizontal: spacing.sm },
+  body: {
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    paddingTop: 12,
+    paddingHorizontal: 20,
+  },
   centered: { alignItems: 'center' },
-  teamName: { alignSelf: 'stretch' },
+  names: {
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: 12,
+  },
+  teamName: { minWidth: 88, maxWidth: '48%', justifyContent: 'center' },
   longScore: { fontSize: 40 },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii } from '@/theme/tokens';
+import { colors, sizes, spacing } from '@/theme/tokens';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -60,7 +60,8 @@ const styles = StyleSheet.create({
   chip: {
     maxWidth: '100%',
     paddingHorizontal: 12,
-    borderRadius: radii.full,
+    paddingVertical: spacing.xs,
+    borderRadius: sizes.touchTarget / 2,
     borderWidth: 1,
     borderColor: colors.borderStrong,
   },

@@ -1,5 +1,4 @@
 import ArrowDownIcon from 'lucide-react-native/icons/arrow-down';
-import ArrowUpIcon from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDownIcon from 'lucide-react-native/icons/arrow-up-down';
 import BanIcon from 'lucide-react-native/icons/ban';
 import BanknoteIcon from 'lucide-react-native/icons/banknote';
@@ -92,7 +91,6 @@ export const ICONS = {
   trophy: TrophyIcon,
   undo: Undo2Icon,
   unlink: UnlinkIcon,
-  up: ArrowUpIcon,
   upload: CloudUploadIcon,
   warning: TriangleAlertIcon,
   whistle: WhistleIcon,

@@ -7,6 +7,8 @@ import { useRootNavigation } from '@/navigation/types';
 import { colors, sizes, spacing } from '@/theme/tokens';
 import { SyncBar } from './SyncBar';
 
+const MAX_SHORT_TITLE_LENGTH = 24;
+
 export interface HeaderProps {
   title: string;
   subtitle?: ReactNode;
@@ -25,8 +27,12 @@ export function Header({ title, subtitle, leading, actions }: HeaderProps) {
         {leading ?? (
           <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />
         )}
-        <Column gap="xxs" grow>
-          <Text variant="title" role="heading" numberOfLines={3}>
+        <Column gap="xxs" grow style={!actions && styles.trailingGutter}>
+          <Text
+            variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'heading' : 'title'}
+            role="heading"
+            numberOfLines={3}
+          >
             {title}
           </Text>
           {typeof subtitle === 'string' ? <Caption>{subtitle}</Caption> : subtitle}
@@ -40,6 +46,7 @@ export function Header({ title, subtitle, leading, actions }: HeaderProps) {
 
 const styles = StyleSheet.create({
   header: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border },
+  trailingGutter: { paddingRight: 12 },
   content: {
     width: '100%',
     maxWidth: sizes.contentWidth,

@@ -68,7 +68,7 @@ export function NextStepBar({ view, isMatchesTab }: ViewProps & { isMatchesTab: 
         />
         <Button
           grow
-          icon="players"
+
           label={t('registrations.title')}
           onPress={() => navigation.navigate('Registrations', params)}
         />

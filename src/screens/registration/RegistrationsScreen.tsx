@@ -76,9 +76,10 @@ function Registrations({ view }: ViewProps) {
     >
       <CapacityCard view={view}>
         {entries.some(({ feeCents }) => feeCents > 0) && (
-          <Row>
+          <Row wrap gap="lg">
+            {' '}
             {(['received', 'outstanding'] as const).map((total) => (
-              <Column key={total} gap="none" grow>
+              <Column key={total} gap="none">
                 <Caption>{t(`registrations.${total}`)}</Caption>
                 <Text variant="numberLarge" color={total === 'received' ? 'success' : 'warning'}>
                   {formatMoney(summary[`${total}Cents`])}

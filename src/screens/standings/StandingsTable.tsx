@@ -129,7 +129,7 @@ export function StandingsTable({
             key={column}
             aria-hidden
             align="center"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.15}
             style={getCellStyle(column)}
           >
             {t(`columnLabel.${column}`)}

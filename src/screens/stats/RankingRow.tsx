@@ -7,7 +7,7 @@ import { ListRow, Row, Text } from '@/components/kit';
 import type { ViewProps } from '@/navigation/withChampionship';
 import { getTeamPalette } from '@/theme/team-palette';
 
-const MAX_BAR_WIDTH = 64;
+const MAX_BAR_WIDTH = 48;
 
 export function RankingRow({
   view,

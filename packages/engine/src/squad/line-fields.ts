@@ -25,7 +25,7 @@ const NUMBER_LABEL = /\b(n\.?[º°]|no\.|camisa)\s*(?=\d)/gi;
 
 /** Removes emoji, markup and leading or trailing punctuation. */
 function sanitizeName(text: string): string {
-  return normalizeText(text.replace(/[^\p{L}\u0300-\u036f\s.'’-]|[ºª]/gu, ' ')).replace(
+  return normalizeText(text.replace(/[^\p{L}\d\u0300-\u036f\s.'’-]|[ºª]/gu, ' ')).replace(
     /^[\s.'’-]+|[\s-]+$/g,
     '',
   );
