@@ -98,6 +98,7 @@ export const en = {
     email: 'E-mail',
     emailHeading: 'What is your e-mail?',
     emailExplanation: 'We will send you a six-digit code. There is no password.',
+    haveCode: 'I already have a code',
     sendCode: 'Send code',
     code: 'Six-digit code',
     codeHeading: 'Check your e-mail',
@@ -105,7 +106,7 @@ export const en = {
     resendCode: 'Send a new code',
     codeResent: 'New code sent',
     nameHeading: 'What is your name?',
-    nameExplanation: 'Teams see it when they pay you a registration fee.',
+    nameExplanation: 'This is how you appear on Vilacopa.',
   },
   account: {
     title: 'Account',
@@ -230,6 +231,7 @@ export const en = {
     confirmPayment: 'Confirm payment',
     approve: 'Approve',
     options: 'Reject or change {{team}}',
+    markRefunded: 'I have refunded it',
     revokeApproval: 'Take back the approval',
     rejectPayment: 'Payment not received',
     rejectPaymentHint: 'The team can pay again',
@@ -272,6 +274,7 @@ export const en = {
   entry: {
     yours: 'Your registration',
     rejected: 'Rejected: {{reason}}',
+    txid: 'PIX id (txid): {{txid}}',
     withdrawn: 'The team withdrew',
     paymentRejected: 'The organiser did not find your payment',
     withdraw: 'Withdraw registration',
@@ -385,7 +388,7 @@ export const en = {
     fixLines_one: 'Correct or delete {{count}} line above to continue.',
     fixLines_other: 'Correct or delete {{count}} lines above to continue.',
     lineIssue: 'Line {{line}}: {{issue}}',
-    headingSkipped: 'Heading, not a player',
+    headingSkipped: 'Skipped: not a player',
     positionAssumed: 'position not given',
   },
   squadIssue: {

@@ -9,6 +9,7 @@ import { useEffect, useMemo, useState, type ComponentType } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { cancelConfirmation } from '@/components/kit/Confirmation';
 import { useOpenSheetCount } from '@/components/kit/sheet-context';
 import { CrashScreen } from '@/components/layout/CrashScreen';
 import { PendingScreen } from '@/components/layout/PendingState';
@@ -92,6 +93,7 @@ export function RootNavigator() {
         <View collapsable={false} aria-hidden={isHiddenBySheet} style={styles.screens}>
           <Stack.Navigator
             screenOptions={{ headerShown: false }}
+            screenListeners={{ focus: cancelConfirmation }}
             layout={({ children, navigation }) => (
               <ErrorBoundary
                 FallbackComponent={CrashScreen}

@@ -59,10 +59,7 @@ test('4. Approval needs payment', async ({ server, openDashboard }) => {
 
 test('5. Group draw', async ({ server, openDashboard }) => {
   const driver = await server.createReadyChampionship({ teamCount: 16 });
-  // Tall enough for the virtualized list to render every match.
-  const page = await openDashboard(driver, '', driver.owner, {
-    viewport: { width: 360, height: 3600 },
-  });
+  const page = await openDashboard(driver);
   await tapButton(page, 'Draw groups');
   await confirmDialog(page);
   await tapButton(page, 'Show all');

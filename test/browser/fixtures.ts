@@ -8,6 +8,7 @@ const BROWSER_NETWORK_MESSAGE = /^Failed to load resource/;
 
 export const test = base.extend({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provideFixture) => {
       const server = await startIsolatedServerProcess();
       await provideFixture(server);

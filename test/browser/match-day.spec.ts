@@ -4,6 +4,7 @@ import {
   expectScore,
   fillField,
   finishMatch,
+  getButton,
   getSheet,
   getShirt,
   getText,
@@ -48,6 +49,61 @@ test('a visitor sees each kind of event, an undo and the final whistle', async (
     '1–0',
   ]);
   await expectScore(viewer, 2, 0);
+});
+
+test("a double tap on a team's button selects no shirt", async ({ server, openMatch }) => {
+  const scenario = await server.createLiveMatch();
+  const page = await openMatch(scenario);
+  await page.clock.install();
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.reload();
+  await getButton(page, `Goal ${scenario.home.shortName}`).hover({ position: { x: 30, y: 10 } });
+  await page.clock.pauseAt(Date.now() + 60_000);
+  for (let tapIndex = 0; tapIndex < 2; tapIndex += 1) {
+    await page.mouse.down();
+    await page.mouse.up();
+    for (let frame = 0; frame < 15; frame += 1) await page.clock.runFor(20);
+  }
+  await expect(getShirt(page, 1)).toBeInViewport();
+  await expectScore(page, 0, 0);
+});
+
+test('teams with the same short name have distinct goal buttons', async ({ server, openMatch }) => {
+  const scenario = await server.createLiveMatch();
+  await scenario.driver.api.updateTeam({
+    params: scenario.away,
+    body: { shortName: scenario.home.shortName },
+  });
+  const page = await openMatch(scenario);
+  await expect(page.getByRole('button', { name: /^Goal / })).toHaveText([
+    `Goal ${scenario.home.name}`,
+    `Goal ${scenario.away.name}`,
+  ]);
+});
+
+test("the browser's Back button cancels an open confirmation", async ({
+  server,
+  openDashboard,
+}) => {
+  const page = await openDashboard((await server.createLiveMatch()).driver);
+  await page.getByTestId('match-card').first().click();
+  await tapButton(page, 'Finish');
+  await page.goBack();
+  await expect(page.getByTestId('confirmation')).toBeHidden();
+});
+
+test("the browser's Back button asks before discarding a typed note", async ({
+  server,
+  openDashboard,
+}) => {
+  const page = await openDashboard((await server.createLiveMatch()).driver);
+  await page.getByTestId('match-card').first().click();
+  await tapButton(page, 'Add event');
+  await selectOption(page, 'Note');
+  await fillField(page, 'What happened?', 'Chuva');
+  await page.goBack();
+  await tapButton(page, 'Cancel');
+  await expect(page.getByLabel('What happened?')).toHaveValue('Chuva');
 });
 
 test('the second half resumes the clock after the half length', async ({ server, openMatch }) => {

@@ -172,9 +172,10 @@ test('an expired session returns to Sign-in, and the queue resumes for the same 
 }) => {
   const scenario = await server.createLiveMatch();
   const page = await openMatch(scenario);
-  await getButton(page, 'Finish').waitFor();
-  await scenario.driver.api.deleteSession();
+  await goOffline(page);
   await recordWithPad(page, 'Goal', scenario.home, 9);
+  await scenario.driver.api.deleteSession();
+  await page.context().setOffline(false);
   await signInByEmail(page, server, scenario.driver.owner.user.email);
   await expect(getButton(page, 'Finish')).toBeVisible();
   await expect.poll(scenario.getMatch).toMatchObject({ homeGoals: 1 });

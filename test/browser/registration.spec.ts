@@ -127,7 +127,7 @@ test('a manager whose team was left out still reaches its entry after the draw',
   await driver.drawFixtures();
   const page = await openDashboard(driver, '', manager);
   await page.getByRole('button', { name: 'Your registration' }).click();
-  await expect(getText(page, `txid ${entry.txid}`)).toBeVisible();
+  await expect(getText(page, `PIX id (txid): ${entry.txid}`)).toBeVisible();
 });
 
 test('a manager sees the reason for a rejection', async ({ server, openDashboard }) => {

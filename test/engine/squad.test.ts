@@ -67,6 +67,10 @@ test.each([
   expect(describeLines(`10 João\n${line}`)).toEqual([JOAO, expectedIssue]);
 });
 
+test('a captain mark and a coach line do not block the list', () => {
+  expect(describeLines('10 João (capitão)\nTécnico: Seu Jair')).toEqual([JOAO, 'heading']);
+});
+
 test('a name column keeps its digits', () => {
   expect(describeLines('Camisa;Nome\n7;CR7')).toMatchObject(['heading', { name: 'CR7' }]);
 });

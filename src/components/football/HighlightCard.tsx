@@ -53,7 +53,13 @@ export function HighlightCard({
 }
 
 /** Renders nothing until the final is finished. */
-export function ChampionCard({ competition }: { competition: Competition }) {
+export function ChampionCard({
+  competition,
+  isStatic,
+}: {
+  competition: Competition;
+  isStatic?: boolean;
+}) {
   const { t } = useTranslation();
   const champion = findTeam(competition, getPodium(competition.matches).championId);
   if (!champion) return null;
@@ -72,7 +78,7 @@ export function ChampionCard({ competition }: { competition: Competition }) {
       borderColor={colors.warning}
     >
       <Icon name="trophy" size={34} color={colors.warning} />
-      <Confetti color={champion.colour} />
+      {!isStatic && <Confetti color={champion.colour} />}
     </HighlightCard>
   );
 }

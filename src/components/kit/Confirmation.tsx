@@ -18,8 +18,17 @@ const useConfirmationStore = create<{
   request: (ConfirmationRequest & { resolve: (isConfirmed: boolean) => void }) | null;
 }>(() => ({ request: null }));
 
+function submitAnswer(isConfirmed: boolean): void {
+  useConfirmationStore.getState().request?.resolve(isConfirmed);
+  useConfirmationStore.setState({ request: null });
+}
+
+export function cancelConfirmation(): void {
+  submitAnswer(false);
+}
+
 export function requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
-  useConfirmationStore.getState().request?.resolve(false);
+  cancelConfirmation();
   return new Promise((resolve) =>
     useConfirmationStore.setState({ request: { ...request, resolve } }),
   );
@@ -38,17 +47,13 @@ export function ConfirmationHost() {
   const { request } = useConfirmationStore();
   if (!request) return null;
 
-  const submitAnswer = (isConfirmed: boolean) => {
-    useConfirmationStore.setState({ request: null });
-    request.resolve(isConfirmed);
-  };
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={request.title}
-      onRequestClose={() => submitAnswer(false)}
+      onRequestClose={cancelConfirmation}
     >
       <ScrollView
         style={styles.backdrop}
@@ -65,7 +70,7 @@ export function ConfirmationHost() {
               grow
               variant="secondary"
               label={t('common.cancel')}
-              onPress={() => submitAnswer(false)}
+              onPress={cancelConfirmation}
             />
             <Button
               grow

@@ -3,10 +3,9 @@ import BottomSheet, {
   BottomSheetScrollView,
   BottomSheetTextInput,
   type BottomSheetFooterProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
-import { useIsFocused } from '@react-navigation/native';
-import { createContext, use, useEffect, type ComponentType, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
@@ -24,9 +23,10 @@ import { colors, durations, radii, sizes, spacing } from '@/theme/tokens';
 import { IconButton } from './Button';
 import { confirmDiscard } from './Confirmation';
 import { Column, Row } from './Layout';
-import { TextInputContext, useOpenSheetCount } from './sheet-context';
+import { DirtyReporterContext, TextInputContext, useOpenSheetCount } from './sheet-context';
 import { Caption, Text } from './Text';
 
+const DOUBLE_TAP_TIMEOUT_MS = 350;
 const FOOTER_CLEARANCE = 88;
 const ANIMATION_CONFIG = { duration: durations.normal };
 // BottomSheetTextInput throws on blur in browsers.
@@ -40,10 +40,22 @@ interface SheetProps {
   trailing?: ReactNode;
   /** While true, the sheet asks before it closes. */
   isDirty?: boolean;
+  /** The content scrolls to the top when this changes. */
+  scrollResetKey?: number;
   /** Actions that stay visible while long content scrolls. */
   footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
+}
+
+/** Absorbs the second tap of a double tap, which would press whatever slid under the finger. */
+function DoubleTapBlocker() {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isActive && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
 // The footer component must keep its identity, so its content is passed through a context.
@@ -64,29 +76,14 @@ function SheetHandle() {
   return <View style={styles.handle} />;
 }
 
-/**
- * Renders a sheet component above the navigator. The entire component is moved, with its state,
- * because a portal updates one render late and that would displace the caret of a controlled input.
- */
-export function withPortal<Props extends object>(SheetComponent: ComponentType<Props>) {
-  return function SheetPortal(props: Props) {
-    // A link or an expired session can push a screen while a sheet is open.
-    if (!useIsFocused()) return null;
-    return (
-      <Portal>
-        <SheetComponent {...props} />
-      </Portal>
-    );
-  };
-}
-
 /** Open while mounted. Wrap the component that renders it in `withPortal`. */
 export function Sheet({
   title,
   subtitle,
   leading,
   trailing,
-  isDirty,
+  isDirty = false,
+  scrollResetKey,
   footer,
   onClose,
   children,
@@ -99,6 +96,12 @@ export function Sheet({
     if (!isDirty || (await confirmDiscard())) onClose();
   }
   useBackAction(requestClose);
+  const reportDirty = use(DirtyReporterContext);
+  useEffect(() => reportDirty?.(isDirty), [reportDirty, isDirty]);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
   useEffect(() => {
     // The sheet observes only later keyboard events, so it would open behind a visible keyboard.
     Keyboard.dismiss();
@@ -140,7 +143,7 @@ export function Sheet({
             onClose={onClose}
             style={styles.sheet}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
               <TextInputContext value={SheetTextInput}>
                 <Column
                   gap="md"
@@ -168,6 +171,7 @@ export function Sheet({
           </BottomSheet>
         </FooterContext>
       </View>
+      <DoubleTapBlocker />
     </GestureHandlerRootView>
   );
 }

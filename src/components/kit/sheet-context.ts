@@ -6,3 +6,6 @@ import { create } from 'zustand';
 export const TextInputContext = createContext<ComponentType<TextInputProps>>(TextInput);
 
 export const useOpenSheetCount = create<number>(() => 0);
+
+/** Tells the screen that owns a sheet whether the sheet has unsaved input. */
+export const DirtyReporterContext = createContext<((isDirty: boolean) => void) | null>(null);

@@ -13,7 +13,8 @@ import {
   requestConfirmation,
   SectionTitle,
 } from '@/components/kit';
-import { Sheet, withPortal } from '@/components/kit/Sheet';
+import { Sheet } from '@/components/kit/Sheet';
+import { withPortal } from '@/components/kit/withPortal';
 import { Screen } from '@/components/layout/Screen';
 import { FormTextField } from '@/forms/FormFields';
 import { useSchemaForm } from '@/forms/useSchemaForm';

@@ -86,6 +86,12 @@ function EmailStep({
         autoFocus
         onSubmitEditing={formState.submitForm}
       />
+      {/* The app may have been closed while the user was reading the e-mail. */}
+      <Button
+        variant="ghost"
+        label={t('signIn.haveCode')}
+        onPress={formState.form.handleSubmit((values) => onSent(values.email))}
+      />
     </Step>
   );
 }

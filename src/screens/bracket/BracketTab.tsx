@@ -1,4 +1,4 @@
-import { listBracketNodes } from '@vilacopa/engine/bracket';
+import { findBracketMatch, listBracketNodes, type BracketNode } from '@vilacopa/engine/bracket';
 import { hasKnockout } from '@vilacopa/engine/lifecycle';
 import type { Stage } from '@vilacopa/engine/model';
 import { useState } from 'react';
@@ -25,13 +25,15 @@ export function BracketTab({ view }: ViewProps) {
     (stage) => stage !== 'third',
   );
   // Hiding the earlier rounds shortens the tree, so later matches are not several screens apart.
-  const [firstStage, setFirstStage] = useState<Stage>();
-  const visibleStages = stages.slice(
-    Math.max(
-      stages.findIndex((stage) => stage === firstStage),
-      0,
-    ),
-  );
+  const [chosenStage, setChosenStage] = useState<Stage>();
+  const isUnfinished = ({ stage, slot }: BracketNode) =>
+    findBracketMatch(view.matches, stage, slot)?.status !== 'finished';
+  const selectableStages = stages.slice(0, -1);
+  const firstStage =
+    chosenStage ??
+    selectableStages.find((stage) => stage === nodes.find(isUnfinished)?.stage) ??
+    'sf';
+  const visibleStages = stages.slice(Math.max(stages.indexOf(firstStage), 0));
   const renderTree = (rootStage: Stage, visibleNodes: typeof nodes) =>
     nodes
       .filter(({ stage }) => stage === rootStage)
@@ -59,10 +61,10 @@ export function BracketTab({ view }: ViewProps) {
         {stages.length > VISIBLE_ROUND_COUNT && (
           <ChipGroup
             label={t('bracket.firstRound')}
-            options={stages.slice(0, -1)}
+            options={selectableStages}
             value={visibleStages[0]}
             getLabel={(stage) => t(`stageShort.${stage}`)}
-            onChange={setFirstStage}
+            onChange={setChosenStage}
           />
         )}
       </View>

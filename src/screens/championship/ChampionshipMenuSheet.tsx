@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow, requestConfirmation, showErrorToast } from '@/components/kit';
-import { Sheet, withPortal } from '@/components/kit/Sheet';
+import { Sheet } from '@/components/kit/Sheet';
+import { withPortal } from '@/components/kit/withPortal';
 import { useRootNavigation } from '@/navigation/types';
 import type { ViewProps } from '@/navigation/withChampionship';
 import { useDeleteChampionship } from '@/queries/championships';

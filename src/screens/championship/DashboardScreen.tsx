@@ -39,7 +39,9 @@ export const DashboardScreen = withChampionship(function Dashboard({ view }: Vie
           </>
         )}
       >
-        <Tab.Screen name="Matches">{() => <TABS.Matches view={view} />}</Tab.Screen>
+        <Tab.Screen name="Matches">
+          {() => <TABS.Matches key={view.status} view={view} />}
+        </Tab.Screen>
         {view.format === 'groups_knockout' && (
           <Tab.Screen name="Standings">{() => <TABS.Standings view={view} />}</Tab.Screen>
         )}

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { BrandMark } from '@/components/BrandMark';
 import { Button, Caption, Column, Row, showErrorToast, Text } from '@/components/kit';
-import { Sheet, withPortal } from '@/components/kit/Sheet';
+import { Sheet } from '@/components/kit/Sheet';
+import { withPortal } from '@/components/kit/withPortal';
 import { joinDetails } from '@/i18n/football';
 import { useRuntime } from '@/runtime/context';
 import { sharePicture } from '@/services/share-picture';
@@ -14,6 +15,8 @@ import { colors, spacing } from '@/theme/tokens';
 
 interface PictureSheetProps {
   championship: Championship;
+  /** Distinguishes the downloaded file's name. */
+  subject: string;
   caption: string;
   onClose: () => void;
   children: ReactNode;
@@ -21,6 +24,7 @@ interface PictureSheetProps {
 
 export const PictureSheet = withPortal(function PictureSheet({
   championship,
+  subject,
   caption,
   onClose,
   children,
@@ -29,7 +33,7 @@ export const PictureSheet = withPortal(function PictureSheet({
   const { publicUrl } = useRuntime().services.backend;
   const pictureRef = useRef<View>(null);
   const { mutate, isPending } = useMutation({
-    mutationFn: (view: View) => sharePicture(view, championship.name),
+    mutationFn: (view: View) => sharePicture(view, `${championship.name} - ${subject}`),
     onError: showErrorToast,
   });
 

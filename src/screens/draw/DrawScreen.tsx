@@ -7,7 +7,6 @@ import { ScrollView } from 'react-native';
 import { Button, EmptyState } from '@/components/kit';
 import { Screen, SCROLL_PROPS } from '@/components/layout/Screen';
 import { describeBracketSlot } from '@/i18n/football';
-import { playSelectionHaptic } from '@/motion/haptics';
 import { isReducedMotionEnabled } from '@/motion/reduced-motion';
 import { useRootNavigation } from '@/navigation/types';
 import { withChampionship, type ViewProps } from '@/navigation/withChampionship';
@@ -44,10 +43,7 @@ export const DrawScreen = withChampionship(function Draw({ view }: ViewProps) {
 
   useEffect(() => {
     if (!isRevealing) return;
-    const timer = setInterval(() => {
-      playSelectionHaptic();
-      setRevealedCount((count) => count + 1);
-    }, REVEAL_INTERVAL_MS);
+    const timer = setInterval(() => setRevealedCount((count) => count + 1), REVEAL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isRevealing]);
 

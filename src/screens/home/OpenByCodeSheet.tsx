@@ -2,7 +2,8 @@ import { extractChampionshipCode } from '@vilacopa/engine/lifecycle';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, TextField } from '@/components/kit';
-import { Sheet, withPortal } from '@/components/kit/Sheet';
+import { Sheet } from '@/components/kit/Sheet';
+import { withPortal } from '@/components/kit/withPortal';
 import { useRootNavigation } from '@/navigation/types';
 
 export const OpenByCodeSheet = withPortal(function OpenByCodeSheet({

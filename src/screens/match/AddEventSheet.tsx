@@ -2,7 +2,8 @@ import { getTeam } from '@vilacopa/engine/view';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, showToast } from '@/components/kit';
-import { Sheet, withPortal } from '@/components/kit/Sheet';
+import { Sheet } from '@/components/kit/Sheet';
+import { withPortal } from '@/components/kit/withPortal';
 import { describeEvent, describeMatch } from '@/i18n/football';
 import { useSubmitAction } from '@/queries/match-commands';
 import { EventFields, toEventFormValues, useEventForm } from './EventForm';
@@ -36,6 +37,7 @@ export const AddEventSheet = withPortal(function AddEventSheet({
       title={t(isTranscription ? 'pad.transcribe' : 'command.addEvent')}
       subtitle={describeMatch(view, match)}
       isDirty={isDirty}
+      scrollResetKey={form.formState.submitCount}
       onClose={onClose}
       footer={
         <Button

@@ -1,7 +1,8 @@
 import type { MatchEvent } from '@vilacopa/engine/model';
 import { useTranslation } from 'react-i18next';
 import { Button, requestConfirmation } from '@/components/kit';
-import { Sheet, withPortal } from '@/components/kit/Sheet';
+import { Sheet } from '@/components/kit/Sheet';
+import { withPortal } from '@/components/kit/withPortal';
 import { describeEvent } from '@/i18n/football';
 import { useRecordAction, useSubmitAction } from '@/queries/match-commands';
 import { EventFields, useEventForm } from './EventForm';

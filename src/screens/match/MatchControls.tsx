@@ -1,3 +1,4 @@
+import { findResultLockError } from '@vilacopa/engine/bracket';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Caption, requestConfirmation, Row } from '@/components/kit';
@@ -24,13 +25,15 @@ function FinishedControls({ view, match }: MatchProps) {
 
   return (
     <Row>
-      <Button
-        grow
-        variant="secondary"
-        icon="edit"
-        label={t('pad.reopen')}
-        onPress={confirmReopening}
-      />
+      {!findResultLockError(view, match) && (
+        <Button
+          grow
+          variant="secondary"
+          icon="edit"
+          label={t('pad.reopen')}
+          onPress={confirmReopening}
+        />
+      )}
       <Button grow icon="share" label={t('share.result')} onPress={() => setIsPictureOpen(true)} />
       {isPictureOpen && (
         <ResultPictureSheet view={view} match={match} onClose={() => setIsPictureOpen(false)} />

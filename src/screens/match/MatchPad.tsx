@@ -20,9 +20,11 @@ import { QuickEventSheet, type QuickEvent } from './QuickEventSheet';
 
 const TeamPad = memo(function TeamPad({
   team,
+  teamLabel,
   onSelect,
 }: {
   team: Team;
+  teamLabel: string;
   onSelect: (event: QuickEvent) => void;
 }) {
   const { t } = useTranslation();
@@ -40,14 +42,15 @@ const TeamPad = memo(function TeamPad({
         <Icon name="ball" size={22} color={textOnFill} />
         <Text
           variant="heading"
+          numberOfLines={2}
           style={{ color: textOnFill }}
-        >{`${t('event.goal')} ${team.shortName}`}</Text>
+        >{`${t('event.goal')} ${teamLabel}`}</Text>
       </Touchable>
       <Row>
         {(['yellow', 'red', 'sub'] as const).map((type) => (
           <Touchable
             key={type}
-            aria-label={`${t(`event.${type}`)} ${team.shortName}`}
+            aria-label={`${t(`event.${type}`)} ${teamLabel}`}
             onPress={() => selectType(type)}
             style={styles.eventButton}
           >
@@ -65,6 +68,8 @@ export function MatchPad({ view, match }: MatchProps) {
   const submitAction = useSubmitAction(view.code, match.id);
   const [quickEvent, setQuickEvent] = useState<QuickEvent | null>(null);
   const [openSheet, setOpenSheet] = useState<'event' | 'penalties' | null>(null);
+  const teams = SIDES.map((side) => getTeam(view, match[`${side}TeamId`]));
+  const areShortNamesEqual = new Set(teams.map(({ shortName }) => shortName)).size === 1;
   const latestEvent = findLatestEvent(match.events);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
@@ -97,10 +102,11 @@ export function MatchPad({ view, match }: MatchProps) {
   return (
     <>
       <Row>
-        {SIDES.map((side) => (
+        {teams.map((team) => (
           <TeamPad
-            key={side}
-            team={getTeam(view, match[`${side}TeamId`])}
+            key={team.id}
+            team={team}
+            teamLabel={areShortNamesEqual ? team.name : team.shortName}
             onSelect={setQuickEvent}
           />
         ))}
@@ -154,6 +160,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: 56,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.md,
     borderWidth: 1,
   },

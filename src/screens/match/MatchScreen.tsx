@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChampionCard } from '@/components/football/HighlightCard';
 import { Scoreboard } from '@/components/football/Scoreboard';
-import { IconButton } from '@/components/kit';
+import { Column, IconButton } from '@/components/kit';
 import { UnavailableScreen } from '@/components/layout/PendingState';
 import { Screen } from '@/components/layout/Screen';
 import { formatKickoff } from '@/i18n/dates';
@@ -45,10 +46,13 @@ function MatchDetail({ view, match }: MatchProps) {
         match={match}
         onPressEvent={isRecording ? setEditedEventId : undefined}
         header={
-          <Scoreboard competition={view} match={match}>
-            <ScoreFeedback view={view} match={match} />
-            {isRecording && <ClockButton view={view} match={match} />}
-          </Scoreboard>
+          <Column>
+            {match.stage === 'final' && <ChampionCard competition={view} />}
+            <Scoreboard competition={view} match={match}>
+              <ScoreFeedback view={view} match={match} />
+              {isRecording && <ClockButton view={view} match={match} />}
+            </Scoreboard>
+          </Column>
         }
         footer={<DisciplineCard view={view} match={match} />}
       />

@@ -3,7 +3,8 @@ import { SIDES } from '@vilacopa/engine/result';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, Notice } from '@/components/kit';
-import { Sheet, withPortal } from '@/components/kit/Sheet';
+import { Sheet } from '@/components/kit/Sheet';
+import { withPortal } from '@/components/kit/withPortal';
 import { FormTextField } from '@/forms/FormFields';
 import { useSchemaForm } from '@/forms/useSchemaForm';
 import { describeMatch, getTeamName } from '@/i18n/football';
@@ -17,9 +18,10 @@ const penaltyTextSchema = z
 
 const penaltiesFormSchema = z.object({ homePens: penaltyTextSchema, awayPens: penaltyTextSchema });
 
-export type Penalties = z.output<typeof penaltiesFormSchema>;
+type Penalties = z.output<typeof penaltiesFormSchema>;
 
-export const PenaltiesSheet = withPortal(function PenaltiesSheet({
+/** For a parent that is already in a portal. */
+export function NestedPenaltiesSheet({
   view,
   match,
   onSubmit,
@@ -53,4 +55,6 @@ export const PenaltiesSheet = withPortal(function PenaltiesSheet({
       <Button icon="whistle" label={t('command.finishMatch')} onPress={submitForm} />
     </Sheet>
   );
-});
+}
+
+export const PenaltiesSheet = withPortal(NestedPenaltiesSheet);

@@ -16,7 +16,8 @@ import {
   showErrorToast,
   Text,
 } from '@/components/kit';
-import { Sheet, withPortal } from '@/components/kit/Sheet';
+import { Sheet } from '@/components/kit/Sheet';
+import { withPortal } from '@/components/kit/withPortal';
 import { describeEvent, getTeamName, joinDetails } from '@/i18n/football';
 import { createCommand, showStorageError } from '@/queries/match-commands';
 import { usePendingItems, useRuntime } from '@/runtime/context';
@@ -24,7 +25,7 @@ import { applyAutomaticFix, findRejectionFix, type RejectionFix } from '@/runtim
 import type { Rejection } from '@/store/command-queue';
 import { EventFields, useEventForm } from './EventForm';
 import type { MatchSheetProps } from './match-props';
-import { PenaltiesSheet, type Penalties } from './PenaltiesSheet';
+import { NestedPenaltiesSheet } from './PenaltiesSheet';
 
 function describeCommand(
   view: ChampionshipView | null | undefined,
@@ -130,7 +131,8 @@ function RejectionEditor({
     onClose();
   }
 
-  if (!('type' in command)) return <PenaltiesSheet {...sheetProps} onSubmit={submitChanges} />;
+  if (!('type' in command))
+    return <NestedPenaltiesSheet {...sheetProps} onSubmit={submitChanges} />;
   // `missed`, because the event was recorded before this device knew of later red cards.
   return (
     <FixEventSheet

@@ -4,10 +4,11 @@ import { countScore, SIDES } from '@vilacopa/engine/result';
 import { findPlayer } from '@vilacopa/engine/view';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ChampionCard } from '@/components/football/HighlightCard';
 import { Scoreboard } from '@/components/football/Scoreboard';
 import { Column, Row, Text } from '@/components/kit';
 import { formatKickoff } from '@/i18n/dates';
-import { describeStageAndRound, joinDetails } from '@/i18n/football';
+import { describeMatch, describeStageAndRound, joinDetails } from '@/i18n/football';
 import { PictureSheet } from '@/screens/championship/PictureSheet';
 import type { MatchSheetProps } from './match-props';
 
@@ -24,7 +25,13 @@ export function ResultPictureSheet({ view, match, onClose }: MatchSheetProps) {
     );
 
   return (
-    <PictureSheet championship={view} caption={caption} onClose={onClose}>
+    <PictureSheet
+      championship={view}
+      subject={describeMatch(view, match)}
+      caption={caption}
+      onClose={onClose}
+    >
+      {match.stage === 'final' && <ChampionCard competition={view} isStatic />}
       <Scoreboard competition={view} match={match} />
       <Row style={styles.scorers}>
         {SIDES.map((side) => (

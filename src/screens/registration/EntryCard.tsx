@@ -1,8 +1,13 @@
 import { updateEntrySchema, type EntryWithTeam } from '@vilacopa/contract/schemas';
-import { isDrawn } from '@vilacopa/engine/lifecycle';
 import type { Championship } from '@vilacopa/engine/model';
 import { formatMoney } from '@vilacopa/engine/money';
-import { hasPayment, isFeeSettled, isInDraw, isWithdrawn } from '@vilacopa/engine/registration';
+import {
+  getEntryState,
+  hasPayment,
+  isFeeSettled,
+  isInDraw,
+  isWithdrawn,
+} from '@vilacopa/engine/registration';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Crest } from '@/components/football/Crest';
@@ -17,7 +22,8 @@ import {
   Row,
   Text,
 } from '@/components/kit';
-import { Sheet, withPortal } from '@/components/kit/Sheet';
+import { Sheet } from '@/components/kit/Sheet';
+import { withPortal } from '@/components/kit/withPortal';
 import { FormTextField } from '@/forms/FormFields';
 import { useSchemaForm } from '@/forms/useSchemaForm';
 import { joinDetails } from '@/i18n/football';
@@ -103,7 +109,8 @@ export function EntryCard({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasFee = entry.feeCents > 0;
   const canConfirmPayment = !isFeeSettled(entry);
-  const canApprove = entry.approval !== 'approved' && !isDrawn(championship) && !isWithdrawn(entry);
+  const canApprove =
+    entry.approval !== 'approved' && championship.status === 'registration' && !isWithdrawn(entry);
 
   return (
     <Card testID="entry-card">
@@ -125,7 +132,7 @@ export function EntryCard({
           />
         )}
       </Row>
-      {hasFee && <Caption selectable>{`txid ${entry.txid}`}</Caption>}
+      {hasFee && <Caption selectable>{t('entry.txid', { txid: entry.txid })}</Caption>}
       {entry.approval === 'rejected' && (
         <Text color="dangerText">
           {isWithdrawn(entry)
@@ -147,13 +154,21 @@ export function EntryCard({
           {canApprove && (
             <Button
               grow
-              variant={canConfirmPayment ? 'secondary' : 'primary'}
+              variant={canConfirmPayment || entry.approval === 'rejected' ? 'secondary' : 'primary'}
               label={t('registrations.approve')}
               isLoading={isPending && variables.approval === 'approved'}
               onPress={() => mutate({ approval: 'approved' })}
             />
           )}
         </Row>
+      )}
+      {entry.paymentStatus === 'paid' && getEntryState(entry, championship) === 'refundDue' && (
+        <Button
+          variant="secondary"
+          label={t('registrations.markRefunded')}
+          disabled={isPending}
+          onPress={() => mutate({ paymentStatus: 'pending' })}
+        />
       )}
       {isSheetOpen && <EntryOptionsSheet entry={entry} onClose={() => setIsSheetOpen(false)} />}
     </Card>

@@ -18,6 +18,7 @@ import { joinDetails } from '@/i18n/football';
 import { useRootNavigation } from '@/navigation/types';
 import { withChampionship, type ViewProps } from '@/navigation/withChampionship';
 import { useEntries, useUpdateEntry, useWithdrawEntry } from '@/queries/entries';
+import { colors } from '@/theme/tokens';
 import { PixPayment } from './PixPayment';
 import { RegistrationSteps, type RegistrationStep } from './RegistrationSteps';
 
@@ -74,13 +75,14 @@ function EntryDetail({
           <HighlightCard
             team={entry.team}
             label={t(`entryState.${state}`)}
+            borderColor={state === 'approved' ? colors.success : colors.border}
             title={entry.team.name}
             subtitle={view.name}
           />
           <Text>{t(`entryExplanation.${state}`)}</Text>
         </>
       )}
-      {entry.feeCents > 0 && <Caption selectable>{`txid ${entry.txid}`}</Caption>}
+      {entry.feeCents > 0 && <Caption selectable>{t('entry.txid', { txid: entry.txid })}</Caption>}
       <ListCard>
         <ListRow
           icon="players"

@@ -3,9 +3,10 @@ import type { Match } from '@vilacopa/engine/model';
 import { getMatchDate, listMatchDates, selectDefaultDate } from '@vilacopa/engine/schedule';
 import { compareOptionalStrings } from '@vilacopa/engine/text';
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ChampionCard } from '@/components/football/HighlightCard';
 import { MatchCard } from '@/components/football/MatchCard';
+import { ProgressiveList } from '@/components/layout/ProgressiveList';
 import { SCROLL_PROPS } from '@/components/layout/Screen';
 import { useToday } from '@/hooks/useServerTime';
 import type { ViewProps } from '@/navigation/withChampionship';
@@ -34,6 +35,9 @@ export function MatchesTab({ view }: ViewProps) {
       ? chosenDate
       : selectDefaultDate(view.matches, today);
   const liveDates = listMatchDates(view.matches.filter(({ status }) => status === 'in_progress'));
+  const dayMatches = view.matches
+    .filter((match) => getMatchDate(match) === selectedDate)
+    .sort(compareMatches);
   return (
     <>
       <DateBanner
@@ -43,27 +47,29 @@ export function MatchesTab({ view }: ViewProps) {
         today={today}
         onSelect={setChosenDate}
       />
-      <FlatList
+      <ScrollView
         key={selectedDate}
         {...SCROLL_PROPS}
         contentContainerStyle={[SCROLL_PROPS.contentContainerStyle, styles.list]}
-        data={view.matches
-          .filter((match) => getMatchDate(match) === selectedDate)
-          .sort(compareMatches)}
-        initialNumToRender={5}
-        maxToRenderPerBatch={4}
-        windowSize={5}
-        ListHeaderComponent={
-          view.status === 'finished' ? (
+      >
+        {view.status === 'finished' ? (
+          <View style={styles.champion}>
             <ChampionCard competition={view} />
-          ) : (
-            <MyEntries view={view} />
-          )
-        }
-        renderItem={({ item }) => <MatchCard competition={view} match={item} />}
-      />
+          </View>
+        ) : (
+          <MyEntries view={view} />
+        )}
+        <ProgressiveList initialCount={6}>
+          {dayMatches.map((match) => (
+            <MatchCard key={match.id} competition={view} match={match} />
+          ))}
+        </ProgressiveList>
+      </ScrollView>
     </>
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingTop: 0, gap: spacing.sm } });
+const styles = StyleSheet.create({
+  list: { paddingTop: 0, gap: spacing.sm },
+  champion: { marginTop: spacing.sm },
+});

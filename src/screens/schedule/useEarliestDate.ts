@@ -1,8 +1,12 @@
-import type { Championship } from '@vilacopa/engine/model';
+import type { Competition } from '@vilacopa/engine/model';
+import { listMatchDates } from '@vilacopa/engine/schedule';
 import { useToday } from '@/hooks/useServerTime';
 
-/** The later of the championship's start date and today. */
-export function useEarliestDate({ startDate, timeZone }: Championship): string {
+/** The latest of today, the start date and the dates of the finished matches. */
+export function useEarliestDate({ startDate, timeZone, matches }: Competition): string {
   const today = useToday(timeZone);
-  return startDate > today ? startDate : today;
+  const playedDates = listMatchDates(matches.filter(({ status }) => status === 'finished')).filter(
+    (date) => date !== null,
+  );
+  return [today, startDate, ...playedDates].sort().at(-1) ?? today;
 }

@@ -101,6 +101,7 @@ function GroupCardContent({ view, group, mode }: GroupProps) {
       {openSheet === 'picture' && (
         <PictureSheet
           championship={view}
+          subject={tableProps.title}
           caption={t(isProvisional ? 'standings.liveExplanation' : 'standings.legend')}
           onClose={() => setOpenSheet(null)}
         >

@@ -1,8 +1,9 @@
 import type { StandingsMode } from '@vilacopa/engine/standings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Caption, ChipGroup, Column, EmptyState, Notice, Row } from '@/components/kit';
+import { ProgressiveList } from '@/components/layout/ProgressiveList';
 import { SCROLL_PROPS } from '@/components/layout/Screen';
 import type { ViewProps } from '@/navigation/withChampionship';
 import { colors, sizes, spacing } from '@/theme/tokens';
@@ -42,30 +43,29 @@ export function StandingsTab({ view }: ViewProps) {
   );
 
   return (
-    <FlatList
-      key={String(isWide)}
+    <ScrollView
       {...SCROLL_PROPS}
       contentContainerStyle={[SCROLL_PROPS.contentContainerStyle, isWide && styles.wide]}
-      numColumns={isWide ? 2 : 1}
-      columnWrapperStyle={isWide ? styles.columns : undefined}
-      initialNumToRender={2}
-      maxToRenderPerBatch={1}
-      windowSize={7}
-      data={view.groups}
-      ListHeaderComponent={view.groups.length > 0 ? header : null}
-      ListEmptyComponent={
+    >
+      {view.groups.length > 0 ? (
+        header
+      ) : (
         <EmptyState
           icon="standings"
           title={t('standings.emptyTitle')}
           message={t('standings.emptyMessage')}
         />
-      }
-      renderItem={({ item }) => (
-        <Column grow={isWide}>
-          <GroupCard view={view} group={item} mode={mode} />
-        </Column>
       )}
-    />
+      <View style={styles.grid}>
+        <ProgressiveList initialCount={2}>
+          {view.groups.map((group) => (
+            <View key={group.id} style={isWide ? styles.halfCell : styles.fullCell}>
+              <GroupCard view={view} group={group} mode={mode} />
+            </View>
+          ))}
+        </ProgressiveList>
+      </View>
+    </ScrollView>
   );
 }
 
@@ -73,5 +73,7 @@ const styles = StyleSheet.create({
   toolbar: { justifyContent: 'space-between' },
   legendMark: { width: 3, height: 14, backgroundColor: colors.success },
   wide: { maxWidth: sizes.wideContentWidth },
-  columns: { gap: spacing.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  fullCell: { width: '100%' },
+  halfCell: { flexBasis: '40%', flexGrow: 1 },
 });

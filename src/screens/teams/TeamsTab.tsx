@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Crest } from '@/components/football/Crest';
 import { Card, EmptyState, ListRow } from '@/components/kit';
+import { ProgressiveList } from '@/components/layout/ProgressiveList';
 import { SCROLL_PROPS } from '@/components/layout/Screen';
 import { describeTeam } from '@/i18n/football';
 import { useRootNavigation } from '@/navigation/types';
@@ -12,29 +13,30 @@ export function TeamsTab({ view }: ViewProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (
-    <FlatList
+    <ScrollView
       {...SCROLL_PROPS}
       contentContainerStyle={[SCROLL_PROPS.contentContainerStyle, styles.list]}
-      data={view.teams}
-      windowSize={3}
-      ListEmptyComponent={
+    >
+      {view.teams.length === 0 && (
         <EmptyState
           icon="shield"
           title={t('teams.noneApprovedTitle')}
           message={t('teams.noneApprovedMessage')}
         />
-      }
-      renderItem={({ item: team }) => (
-        <Card variant="detail">
-          <ListRow
-            leading={<Crest team={team} size={32} />}
-            title={team.name}
-            subtitle={describeTeam(view, team)}
-            onPress={() => navigation.navigate('Team', { code: view.code, teamId: team.id })}
-          />
-        </Card>
       )}
-    />
+      <ProgressiveList initialCount={10}>
+        {view.teams.map((team) => (
+          <Card key={team.id} variant="detail">
+            <ListRow
+              leading={<Crest team={team} size={32} />}
+              title={team.name}
+              subtitle={describeTeam(view, team)}
+              onPress={() => navigation.navigate('Team', { code: view.code, teamId: team.id })}
+            />
+          </Card>
+        ))}
+      </ProgressiveList>
+    </ScrollView>
   );
 }
 

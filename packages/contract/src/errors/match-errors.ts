@@ -65,11 +65,13 @@ export const MATCH_ERRORS: Record<MatchErrorCode, ErrorDefinition> = {
   },
   penalties_required: {
     status: 409,
+    field: 'awayPens',
     en: 'A drawn knockout match needs the penalty scores',
     'pt-BR': 'Empate no mata-mata precisa do placar dos pênaltis',
   },
   penalties_equal: {
     status: 422,
+    field: 'awayPens',
     en: 'The penalty scores must differ',
     'pt-BR': 'Os pênaltis não podem terminar empatados',
   },

@@ -30,16 +30,14 @@ function listDependentSides(competition: Competition, match: Match) {
   return dependents;
 }
 
-export function assertResultUnlocked(competition: Competition, match: Match): void {
+/** Returns the error that reopening `match` would get, or null if its result can still change. */
+export function findResultLockError(competition: Competition, match: Match): DomainError | null {
   if (match.stage === 'group' && competition.status !== 'group_stage')
-    throw new DomainError('groups_locked');
-  if (
-    listDependentSides(competition, match).some(
-      (dependent) => dependent.match.status !== 'scheduled',
-    )
-  ) {
-    throw new DomainError('next_match_started');
-  }
+    return new DomainError('groups_locked');
+  const hasDependentStarted = listDependentSides(competition, match).some(
+    (dependent) => dependent.match.status !== 'scheduled',
+  );
+  return hasDependentStarted ? new DomainError('next_match_started') : null;
 }
 
 /** Fills the dependent sides if `changedMatch` is finished, and clears them if it was reopened. */

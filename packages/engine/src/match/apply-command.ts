@@ -1,4 +1,4 @@
-import { assertResultUnlocked, propagateResult } from '../bracket';
+import { findResultLockError, propagateResult } from '../bracket';
 import { DomainError } from '../errors';
 import type { Competition, Match, MatchCommand } from '../model';
 import { involvesTeam } from '../result';
@@ -33,7 +33,8 @@ function transitionMatch(competition: Competition, match: Match, command: MatchC
   if (command.kind === 'recordWalkover')
     return recordWalkover(match, command.absentSide, command.createdAt);
   if (command.kind === 'reopenMatch') {
-    assertResultUnlocked(competition, match);
+    const lockError = findResultLockError(competition, match);
+    if (lockError) throw lockError;
     return reopenMatch(match, command.createdAt);
   }
 

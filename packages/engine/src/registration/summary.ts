@@ -1,5 +1,5 @@
 import type { Championship, Entry } from '../model';
-import { isFeeSettled } from './entries';
+import { hasPayment, isFeeSettled } from './entries';
 
 /** In the order that an organiser handles them. */
 export const ENTRY_STATES = [
@@ -15,11 +15,12 @@ export type EntryState = (typeof ENTRY_STATES)[number];
 
 export function getEntryState(entry: Entry, championship: Championship): EntryState {
   if (entry.approval === 'approved') return 'approved';
-  if (entry.paymentStatus === 'awaiting_confirmation') return 'awaitingConfirmation';
+  if (entry.approval === 'pending' && entry.paymentStatus === 'awaiting_confirmation')
+    return 'awaitingConfirmation';
   const hasVacancy = championship.status === 'registration' && championship.ownerId !== null;
   if (hasVacancy && entry.approval === 'pending')
     return isFeeSettled(entry) ? 'awaitingApproval' : 'awaitingPayment';
-  return entry.paymentStatus === 'paid' && entry.feeCents > 0 ? 'refundDue' : 'notAdmitted';
+  return hasPayment(entry) ? 'refundDue' : 'notAdmitted';
 }
 
 function sumFees(entries: readonly Entry[]): number {

@@ -13,9 +13,11 @@ export const MAX_SQUAD_TEXT_LENGTH = 20_000;
 const DEFAULT_POSITION: Position = 'MF';
 // Matches the `[08/01, 10:32] Sender:` and `08/01/2027 10:32 - Sender:` prefixes of copied chat messages.
 const CHAT_PREFIX = /^\W?(\[\d[\d/:,.\sAPM]{7,}\]|\d\d?\/\d\d?\/\d{2,4},? \d\d?:\d\d -)[^:]*:/;
+const CAPTAIN_MARK = /\((c|cap\.?|capit[aã]o?|captain)\)/i;
 const TITLE_WORD =
   /\b(elenco|time|equipe|escalacao|lista|relacao|jogador[ae]s|atletas|copa|campeonato|squad|team|players|sub.?\d\d)\b/;
-const SECTION_WORD = /^\W*(reservas|titulares|suplentes|banco|substitutes|total|sep=)/;
+const SECTION_WORD =
+  /^\W*(tecnic[oa]|treinador|auxiliar|massagista|comissao|coach|reservas|titulares|suplentes|banco|substitutes|total|sep=)/;
 
 export type SquadLineIssue =
   | 'missingNumber'
@@ -77,7 +79,10 @@ export function parseSquad(input: string, usedNumbers: readonly number[] = []): 
   let isTitleExpected = /\d/.test(input);
 
   for (const [index, rawLine] of input.split(/\r\n|[\r\n\u2028]/).entries()) {
-    const content = rawLine.replace(CHAT_PREFIX, '').replace(/\ufe0f|\u20e3/g, '');
+    const content = rawLine
+      .replace(CHAT_PREFIX, '')
+      .replace(CAPTAIN_MARK, '')
+      .replace(/\ufe0f|\u20e3/g, '');
     if (!/[\p{L}\d]/u.test(content)) continue;
     const source = { lineNumber: index + 1, text: normalizeText(content) };
     const header = parseHeader(content);

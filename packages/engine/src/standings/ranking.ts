@@ -153,5 +153,9 @@ export function rankTeams(teams: readonly TeamSummary[], matches: readonly Match
     ...record,
     rankReason: findRankReason(steps, record.teamId, records[index + 1]?.teamId),
   }));
+  const rankedIds = rows.map(({ teamId }) => teamId);
+  for (const tier of steps.flatMap(({ tiers }) => tiers)) {
+    tier.sort((left, right) => rankedIds.indexOf(left.teamId) - rankedIds.indexOf(right.teamId));
+  }
   return { rows, steps };
 }
