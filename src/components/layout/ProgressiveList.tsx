@@ -1,8 +1,9 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { startTransition, useCallback, useState, type ReactNode } from 'react';
 
 /**
- * Mounts the first `initialCount` children at once and the rest at low priority. Tabs use it instead of
- * `FlatList`, which stops at its first batch when a browser measures it while hidden.
+ * Mounts the first `initialCount` children at once, and the rest at low priority after the first focus.
+ * Tabs use it because `FlatList` stops at its first batch when a browser measures it while hidden.
  */
 export function ProgressiveList({
   initialCount,
@@ -11,5 +12,7 @@ export function ProgressiveList({
   initialCount: number;
   children: ReactNode[];
 }) {
-  return children.slice(0, useDeferredValue(Infinity, initialCount));
+  const [isComplete, setIsComplete] = useState(false);
+  useFocusEffect(useCallback(() => startTransition(() => setIsComplete(true)), []));
+  return isComplete ? children : children.slice(0, initialCount);
 }
