@@ -3,7 +3,7 @@ import type { Match } from '@vilacopa/engine/model';
 import { getMatchDate, listMatchDates, selectDefaultDate } from '@vilacopa/engine/schedule';
 import { compareOptionalStrings } from '@vilacopa/engine/text';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { ChampionCard } from '@/components/football/HighlightCard';
 import { MatchCard } from '@/components/football/MatchCard';
 import { ProgressiveList } from '@/components/layout/ProgressiveList';
@@ -53,9 +53,7 @@ export function MatchesTab({ view }: ViewProps) {
         contentContainerStyle={[SCROLL_PROPS.contentContainerStyle, styles.list]}
       >
         {view.status === 'finished' ? (
-          <View style={styles.champion}>
-            <ChampionCard competition={view} />
-          </View>
+          <ChampionCard competition={view} />
         ) : (
           <MyEntries view={view} />
         )}
@@ -69,7 +67,4 @@ export function MatchesTab({ view }: ViewProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  list: { paddingTop: 0, gap: spacing.sm },
-  champion: { marginTop: spacing.sm },
-});
+const styles = StyleSheet.create({ list: { paddingTop: spacing.sm, gap: spacing.sm } });
