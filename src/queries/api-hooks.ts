@@ -31,10 +31,13 @@ export function useApiMutation<Result, Variables = void>(
   { suppressesErrorToast = false } = {},
 ) {
   const { api, queryClient } = useRuntime();
-  const refetchData = () =>
-    Promise.all(
+  async function refetchData(): Promise<void> {
+    // Invalidation would join a query's first request, whose response can predate the write.
+    await queryClient.cancelQueries({ queryKey: ACCOUNT_KEY });
+    await Promise.all(
       [ACCOUNT_KEY, VIEW_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey })),
     );
+  }
   return useMutation({
     mutationFn: (variables: Variables) => sendRequest(api, variables),
     onSuccess: refetchData,

@@ -59,6 +59,20 @@ test('a visitor who follows a championship signs in and returns to it', async ({
   await expect(getButton(page, 'Unfollow')).toBeVisible();
 });
 
+test('a write refetches a list whose first request is still pending', async ({
+  server,
+  openApp,
+}) => {
+  const { settings } = await server.createOpenChampionship();
+  const page = await openApp('/health', (await server.createDraft()).owner);
+  const leavePending = () => undefined;
+  await page.route('**/me/championships', leavePending, { times: 1 });
+  await page.goto(`/c/${settings.code}`);
+  const listResponse = page.waitForResponse('**/me/championships', { timeout: 10_000 });
+  await tapButton(page, 'Follow');
+  expect(await (await listResponse).json()).toMatchObject({ followed: [{ id: settings.id }] });
+});
+
 test('a group table downloads as a picture', async ({ server, openDashboard }) => {
   const page = await openDashboard(await server.createDrawnChampionship(), '/standings', null);
   await tapButton(page, 'Share as a picture: Group A');
