@@ -16,6 +16,12 @@ const IMPURE_IMPORTS = {
   message: 'The engine must not depend on frameworks, I/O or other workspaces.',
 };
 
+const NON_TEXT_ELEMENT = 'JSXElement[openingElement.name.name!=/^(Text|Caption|SectionTitle)$/]';
+const BARE_TEXT = {
+  selector: `${NON_TEXT_ELEMENT} > JSXText[value=/\\S|^ +$/], ${NON_TEXT_ELEMENT} > JSXExpressionContainer > :matches(Literal[value=type(string)], TemplateLiteral)`,
+  message: 'React Native rejects a string outside a text component, although browsers accept it.',
+};
+
 function restrictImports(...patterns) {
   return { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] };
 }
@@ -36,6 +42,10 @@ module.exports = defineConfig([
   {
     files: ['App.tsx', 'index.ts', 'src/**', 'server/src/**', 'packages/**'],
     rules: restrictImports(DEVELOPMENT_IMPORTS, BARREL_IMPORTS),
+  },
+  {
+    files: ['App.tsx', '{src,dev}/**/*.tsx'],
+    rules: { 'no-restricted-syntax': ['error', BARE_TEXT] },
   },
   {
     files: ['packages/engine/**'],

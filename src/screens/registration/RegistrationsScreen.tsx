@@ -77,7 +77,6 @@ function Registrations({ view }: ViewProps) {
       <CapacityCard view={view}>
         {entries.some(({ feeCents }) => feeCents > 0) && (
           <Row wrap gap="lg">
-            {' '}
             {(['received', 'outstanding'] as const).map((total) => (
               <Column key={total} gap="none">
                 <Caption>{t(`registrations.${total}`)}</Caption>
