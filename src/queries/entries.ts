@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { EndpointRequest } from '@vilacopa/contract/schemas';
 import { generateTxid } from '@vilacopa/engine/pix';
 import { randomUUID } from '@/services/uuid';
@@ -17,6 +18,7 @@ export function useEntries(championshipId: string, options?: RefreshOptions) {
     async (api) => (await api.listEntries({ params: { id: championshipId } })).items,
     {
       refetchInterval: ENTRY_POLL_INTERVAL_MS,
+      subscribed: useIsFocused(),
       ...options,
     },
   );

@@ -17,16 +17,20 @@ type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
 export type TextFieldProps = FieldProps & InputProps;
 
+export function FieldError({ message }: { message: string | undefined }) {
+  return message ? (
+    <Caption role="alert" color="dangerText">
+      {message}
+    </Caption>
+  ) : null;
+}
+
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
   return (
     <Column gap="xs">
       <Text variant="strong">{label}</Text>
       {children}
-      {error ? (
-        <Caption role="alert" color="dangerText">
-          {error}
-        </Caption>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? <Caption>{hint}</Caption> : null}
     </Column>
   );

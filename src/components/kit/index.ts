@@ -5,7 +5,7 @@ export { Card } from './Card';
 export { Chip, ChipGroup } from './Chips';
 export { confirmDiscard, requestConfirmation } from './Confirmation';
 export { EmptyState, PitchArt } from './EmptyState';
-export { BareInput, ChoiceField, Field, TextField } from './Field';
+export { BareInput, ChoiceField, Field, FieldError, TextField } from './Field';
 export { Icon } from './Icon';
 export { Column, Divider, Row } from './Layout';
 export { ListCard, ListRow } from './ListRow';

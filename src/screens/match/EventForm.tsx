@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { Caption, ChipGroup, ChoiceField, Field, Row, Text } from '@/components/kit';
+import { ChipGroup, ChoiceField, Field, FieldError, Row, Text } from '@/components/kit';
 import { FormTextField } from '@/forms/FormFields';
 import { useSchemaForm } from '@/forms/useSchemaForm';
 import { getTeamName } from '@/i18n/football';
@@ -75,11 +75,7 @@ function PlayerField({ form, name, label, ...gridProps }: PlayerFieldProps) {
   return (
     <Field label={label}>
       {/* Above the grid, whose end may be off screen. */}
-      {fieldState.error && (
-        <Caption role="alert" color="dangerText">
-          {fieldState.error.message}
-        </Caption>
-      )}
+      <FieldError message={fieldState.error?.message} />
       <ShirtGrid
         {...gridProps}
         selectedId={field.value}
@@ -127,11 +123,7 @@ export function EventFields({ children, ...props }: EventFieldsProps & { childre
         <Text variant="strong">{t('eventForm.minute')}</Text>
         <MinuteStepper text={time.value} onChange={time.onChange} />
       </Row>
-      {timeState.error && (
-        <Caption role="alert" color="dangerText">
-          {timeState.error.message}
-        </Caption>
-      )}
+      <FieldError message={timeState.error?.message} />
 
       {children}
       <PlayerField

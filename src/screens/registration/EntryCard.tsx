@@ -28,6 +28,7 @@ import { FormTextField } from '@/forms/FormFields';
 import { useSchemaForm } from '@/forms/useSchemaForm';
 import { joinDetails } from '@/i18n/football';
 import { useRejectEntry, useUpdateEntry } from '@/queries/entries';
+import { describeRejectedEntry } from './describe-rejected-entry';
 
 const PAYMENT_COLORS = {
   pending: 'textMuted',
@@ -134,11 +135,7 @@ export function EntryCard({
       </Row>
       {hasFee && <Caption selectable>{t('entry.txid', { txid: entry.txid })}</Caption>}
       {entry.approval === 'rejected' && (
-        <Text color="dangerText">
-          {isWithdrawn(entry)
-            ? t('entry.withdrawn')
-            : t('entry.rejected', { reason: entry.reason })}
-        </Text>
+        <Text color="dangerText">{describeRejectedEntry(entry)}</Text>
       )}
       {(canConfirmPayment || canApprove) && (
         <Row>

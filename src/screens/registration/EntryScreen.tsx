@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { EntryWithTeam } from '@vilacopa/contract/schemas';
-import { getEntryState, isFeeSettled, isInDraw, isWithdrawn } from '@vilacopa/engine/registration';
+import { getEntryState, isFeeSettled, isInDraw } from '@vilacopa/engine/registration';
 import { useTranslation } from 'react-i18next';
 import { HighlightCard } from '@/components/football/HighlightCard';
 import {
@@ -19,6 +18,7 @@ import { useRootNavigation } from '@/navigation/types';
 import { withChampionship, type ViewProps } from '@/navigation/withChampionship';
 import { useEntries, useUpdateEntry, useWithdrawEntry } from '@/queries/entries';
 import { colors } from '@/theme/tokens';
+import { describeRejectedEntry } from './describe-rejected-entry';
 import { PixPayment } from './PixPayment';
 import { RegistrationSteps, type RegistrationStep } from './RegistrationSteps';
 
@@ -56,14 +56,7 @@ function EntryDetail({
     <Screen title={t(isPayable ? 'pix.title' : 'entry.yours')} subtitle={view.name} footer={footer}>
       <RegistrationSteps currentStep={getCurrentStep(entry)} hasFee={entry.feeCents > 0} />
       {entry.approval === 'rejected' && (
-        <Notice
-          tone="danger"
-          message={
-            isWithdrawn(entry)
-              ? t('entry.withdrawn')
-              : t('entry.rejected', { reason: entry.reason })
-          }
-        />
+        <Notice tone="danger" message={describeRejectedEntry(entry)} />
       )}
       {isPayable && entry.paymentStatus === 'rejected' && (
         <Notice tone="danger" message={joinDetails(t('entry.paymentRejected'), entry.reason)} />
@@ -103,7 +96,7 @@ export const EntryScreen = withChampionship<{ entryId: string }>(function EntryR
 }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const query = useEntries(view.id, { subscribed: useIsFocused() });
+  const query = useEntries(view.id);
   const withdrawEntry = useWithdrawEntry(entryId);
 
   async function confirmWithdrawal(): Promise<void> {

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { isDrawn } from '@vilacopa/engine/lifecycle';
 import { getEntryState, isInDraw } from '@vilacopa/engine/registration';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +17,6 @@ export function MyEntries({ view }: ViewProps) {
   // Not polled after the draw, when every signed-in viewer mounts this component.
   const { data = [] } = useEntries(view.id, {
     enabled: !isOwner,
-    subscribed: useIsFocused(),
     ...(isDrawn(view) && { refetchInterval: false }),
   });
   const entries = data.filter((entry) => !isInDraw(entry, view));

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { EntryWithTeam, ManagedTeam } from '@vilacopa/contract/schemas';
 import { formatMoney } from '@vilacopa/engine/money';
 import { findRegistrationError, getEntryState } from '@vilacopa/engine/registration';
@@ -58,7 +57,7 @@ export const RegisterTeamScreen = withChampionship(function RegisterTeam({ view 
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const teamsQuery = useMyTeams();
-  const { data: entries } = useEntries(view.id, { subscribed: useIsFocused() });
+  const { data: entries } = useEntries(view.id);
   const registrationError = findRegistrationError(view, useCurrentMinute());
   const teams = teamsQuery.data ?? [];
   const hasFee = view.feeCents > 0;

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { formatMoney } from '@vilacopa/engine/money';
 import { ENTRY_STATES, getEntryState, summarizeEntries } from '@vilacopa/engine/registration';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +48,7 @@ function RegistrationActions({ view }: ViewProps) {
 
 function Registrations({ view }: ViewProps) {
   const { t } = useTranslation();
-  const query = useEntries(view.id, { subscribed: useIsFocused() });
+  const query = useEntries(view.id);
   const entries = query.data ?? [];
   const summary = summarizeEntries(entries, view);
 
